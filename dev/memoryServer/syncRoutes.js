@@ -1,0 +1,73 @@
+import { validateFields } from './HttpError';
+
+const MAX_PUSH_CHANGES = 200;
+const MAX_PULL_RECORDS = 1000;
+const DEFAULT_PULL_RECORDS = 500;
+
+const applyChange = (account, change) => {
+  const { kind, id, changeId, baseRevision, schemaVersion, deleted, data } =
+    change;
+  const key = `${kind}/${id}`;
+  const storedRecord = account.recordsByKey.get(key);
+
+  if (storedRecord?.changeId === changeId) {
+    const { revision } = storedRecord;
+    return { kind, id, status: 'applied', revision, record: null };
+  }
+  if (storedRecord && storedRecord.revision !== baseRevision) {
+    const { revision } = storedRecord;
+    return { kind, id, status: 'conflict', revision, record: storedRecord };
+  }
+
+  account.latestRevision += 1;
+  const revision = account.latestRevision;
+  // Reinserting the key keeps the map in revision order.
+  account.recordsByKey.delete(key);
+  account.recordsByKey.set(key, {
+    kind,
+    id,
+    revision,
+    changeId,
+    schemaVersion,
+    deleted,
+    data,
+  });
+  return { kind, id, status: 'applied', revision, record: null };
+};
+
+export const createSyncRoutes = accountStore => ({
+  'POST /sync/push': ({ accessToken, body: { changes } }) => {
+    const { account } = accountStore.authenticate(accessToken);
+    validateFields({ changes: changes.length <= MAX_PUSH_CHANGES });
+    const previousRevision = account.latestRevision;
+    const results = changes.map(change => applyChange(account, change));
+    if (account.latestRevision > previousRevision) {
+      accountStore.publishEvent(account, { type: 'records_changed' });
+    }
+    return { status: 200, body: { results } };
+  },
+
+  'GET /sync/pull': ({ accessToken, params }) => {
+    const { account } = accountStore.authenticate(accessToken);
+    const { cursor = 0, limit = DEFAULT_PULL_RECORDS } = params;
+    validateFields({
+      cursor: cursor >= 0,
+      limit: limit >= 1 && limit <= MAX_PULL_RECORDS,
+    });
+    const newerRecords = [...account.recordsByKey.values()].filter(
+      record => record.revision > cursor,
+    );
+    const records = newerRecords.slice(0, limit);
+    const remainingCount = newerRecords.length - records.length;
+    return {
+      status: 200,
+      body: {
+        records,
+        cursor: records.at(-1)?.revision ?? cursor,
+        hasMore: remainingCount > 0,
+        remainingCount,
+        latestRevision: account.latestRevision,
+      },
+    };
+  },
+});

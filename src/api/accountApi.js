@@ -1,0 +1,5 @@
+export const createAccountApi = client => ({
+  deleteAccount: async () => {
+    await client.delete('/account');
+  },
+});

@@ -1,0 +1,39 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useAdapters } from '../context/ServicesProvider';
+import {
+  readAccountPreferences,
+  writeAccountPreferences,
+} from '../services/accountPreferences';
+import { useSession } from './useSession';
+
+const QUERY_KEY = ['accountPreferences'];
+
+/** Like `useState`, but stored on this device for the signed-in account. */
+export const useAccountPreference = (name, defaultValue) => {
+  const { preferences } = useAdapters();
+  const { account } = useSession();
+  const queryClient = useQueryClient();
+
+  const { data: values } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => readAccountPreferences(preferences, account.id),
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+
+  const { mutate: setValue } = useMutation({
+    // Mutations in one scope run in order, so none overwrites another's value.
+    scope: { id: 'accountPreferences' },
+    mutationFn: async value => {
+      const nextValues = {
+        ...(await readAccountPreferences(preferences, account.id)),
+        [name]: value,
+      };
+      queryClient.setQueryData(QUERY_KEY, nextValues);
+      await writeAccountPreferences(preferences, account.id, nextValues);
+    },
+  });
+
+  return [values?.[name] ?? defaultValue, setValue];
+};
