@@ -1,0 +1,156 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+import orjson
+from sqlalchemy.orm import aliased
+from sqlmodel import col, func, select, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.accounts.access import deny_access, lock_account
+from app.accounts.models import Account
+from app.core.errors import PayloadTooLargeError, QuotaExceededError
+from app.core.resources import Resources
+from app.events.schemas import RecordsChangedEvent
+from app.events.service import publish_event
+from app.sync.limits import MAX_PAGE_BYTES, MAX_RECORD_BYTES, RECORD_OVERHEAD_BYTES
+from app.sync.models import StoredRecord
+from app.sync.schemas import Change, PullResponse, PushResult, Record
+
+RecordsByKey = dict[tuple[str, str], StoredRecord]
+
+
+def build_record(stored: StoredRecord) -> Record:
+    return Record(
+        kind=stored.kind,
+        id=stored.id,
+        revision=stored.revision,
+        change_id=stored.change_id,
+        schema_version=stored.schema_version,
+        deleted=stored.deleted,
+        data=orjson.Fragment(stored.data_json),
+    )
+
+
+async def push_changes(
+    resources: Resources, account_id: UUID, changes: Sequence[Change]
+) -> list[PushResult]:
+    """Apply `changes` in order, in one transaction.
+
+    The account lock makes revisions commit in ascending order, so a cursor never skips one.
+    """
+    if any(len(change.data) > MAX_RECORD_BYTES for change in changes):
+        raise PayloadTooLargeError
+
+    async with resources.begin_transaction() as db:
+        account = await lock_account(db, account_id)
+        initial_revision = account.latest_revision
+        # An account that is already over its quota can still shrink.
+        max_record_bytes = max(account.record_bytes, resources.settings.record_quota_bytes)
+
+        records = await load_changed_records(db, account_id, changes)
+        results = [apply_change(account, records, change) for change in changes]
+        if account.record_bytes > max_record_bytes:
+            raise QuotaExceededError
+
+        db.add_all(records.values())
+        if account.latest_revision > initial_revision:
+            event = RecordsChangedEvent(revision=account.latest_revision)
+            await publish_event(db, account_id, event)
+    return results
+
+
+async def load_changed_records(
+    db: AsyncSession, account_id: UUID, changes: Sequence[Change]
+) -> RecordsByKey:
+    keys = [(change.kind, change.id) for change in changes]
+    statement = select(StoredRecord).where(
+        StoredRecord.account_id == account_id,
+        tuple_(col(StoredRecord.kind), col(StoredRecord.id)).in_(keys),
+    )
+    return {(record.kind, record.id): record for record in await db.exec(statement)}
+
+
+def apply_change(account: Account, records: RecordsByKey, change: Change) -> PushResult:
+    """Update `account` and `records` with `change`, unless it is a repeat or a conflict."""
+    key = (change.kind, change.id)
+    stored = records.get(key)
+    is_conflict = False
+
+    if stored is None:
+        stored = StoredRecord(account_id=account.id, kind=change.kind, id=change.id, size_bytes=0)
+        records[key] = stored
+        account.record_bytes += RECORD_OVERHEAD_BYTES
+        write_revision(account, stored, change)
+    elif stored.change_id != change.change_id:
+        is_conflict = stored.revision != change.base_revision
+        if not is_conflict:
+            write_revision(account, stored, change)
+
+    return PushResult(
+        kind=change.kind,
+        id=change.id,
+        status="conflict" if is_conflict else "applied",
+        revision=stored.revision,
+        record=build_record(stored) if is_conflict else None,
+    )
+
+
+def write_revision(account: Account, stored: StoredRecord, change: Change) -> None:
+    account.latest_revision += 1
+    account.record_bytes += len(change.data) - stored.size_bytes
+    stored.revision = account.latest_revision
+    stored.change_id = change.change_id
+    stored.schema_version = change.schema_version
+    stored.deleted = change.deleted
+    stored.data_json = change.data.decode()
+    stored.size_bytes = len(change.data)
+
+
+async def pull_records(
+    resources: Resources, account_id: UUID, cursor: int, limit: int
+) -> PullResponse:
+    async with resources.begin_transaction() as db:
+        # One snapshot for the page, the remaining count and the latest revision.
+        await db.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        account = await db.get(Account, account_id)
+        if account is None:
+            await deny_access(db, account_id)
+        records = await load_page(db, account_id, cursor, limit)
+        next_cursor = records[-1].revision if records else cursor
+        remaining_count = await count_records_after(db, account_id, next_cursor)
+
+    return PullResponse(
+        records=[build_record(record) for record in records],
+        cursor=next_cursor,
+        has_more=remaining_count > 0,
+        remaining_count=remaining_count,
+        latest_revision=account.latest_revision,
+    )
+
+
+async def load_page(
+    db: AsyncSession, account_id: UUID, cursor: int, limit: int
+) -> Sequence[StoredRecord]:
+    """Load at most `limit` records and MAX_PAGE_BYTES of data after `cursor`."""
+    revision = col(StoredRecord.revision)
+    running_bytes = func.sum(StoredRecord.size_bytes).over(order_by=revision)
+    candidates = (
+        select(StoredRecord, running_bytes.label("running_bytes"))
+        .where(StoredRecord.account_id == account_id, revision > cursor)
+        .order_by(revision)
+        .limit(limit)
+        .subquery()
+    )
+    statement = (
+        select(aliased(StoredRecord, candidates))
+        .where(candidates.c.running_bytes <= MAX_PAGE_BYTES)
+        .order_by(candidates.c.revision)
+    )
+    return (await db.exec(statement)).all()
+
+
+async def count_records_after(db: AsyncSession, account_id: UUID, cursor: int) -> int:
+    statement = select(func.count()).where(
+        StoredRecord.account_id == account_id, StoredRecord.revision > cursor
+    )
+    return (await db.exec(statement)).one()
