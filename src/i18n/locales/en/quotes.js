@@ -1,1 +1,5 @@
-export default {};
+export default {
+  status_draft: 'Draft',
+  status_sent: 'Sent',
+  status_accepted: 'Accepted',
+};

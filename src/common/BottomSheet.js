@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDialogOutlet } from '../context/DialogProvider';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useOverlayTransition } from '../hooks/useOverlayTransition';
+import { colors, radii, spacing } from '../theme';
+import AppText from './AppText';
+import FormScrollView from './FormScrollView';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+import Row from './Row';
+
+/** `onClose` is the request to close. `onClosed` fires once the native modal is gone. */
+const BottomSheet = ({
+  visible,
+  onClose,
+  onClosed,
+  title,
+  subtitle,
+  footer,
+  scrollable = true,
+  fullHeight = false,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const paddingBottom = useBottomPadding();
+  const transition = useOverlayTransition(visible, onClosed);
+  const dialog = useDialogOutlet(transition.isPresented);
+  const translateY = transition.progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [windowHeight, 0],
+  });
+
+  return (
+    <Overlay transition={transition} label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            fullHeight && styles.fullHeight,
+            !visible && styles.closing,
+            { paddingBottom, transform: [{ translateY }] },
+          ]}
+        >
+          <Row style={styles.header}>
+            <View style={styles.titles}>
+              {title ? (
+                <AppText variant="header" role="heading" numberOfLines={2}>
+                  {title}
+                </AppText>
+              ) : null}
+              {subtitle ? (
+                <AppText variant="secondary">{subtitle}</AppText>
+              ) : null}
+            </View>
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t('close')}
+              onPress={onClose}
+            />
+          </Row>
+          {scrollable ? (
+            <FormScrollView style={styles.body} contentStyle={styles.content}>
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={styles.body}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {visible ? dialog : null}
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flexGrow: 1 },
+  closing: { pointerEvents: 'none' },
+  header: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.page,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1 },
+  body: { flexGrow: 1, flexShrink: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+  },
+});
+
+export default BottomSheet;

@@ -1,0 +1,91 @@
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useOverlayTransition } from '../hooks/useOverlayTransition';
+import { colors, radii, shadows, spacing } from '../theme';
+import AppText from './AppText';
+import Button from './Button';
+import IconTile from './IconTile';
+import Overlay from './Overlay';
+
+const Dialog = ({
+  visible,
+  title,
+  message,
+  icon,
+  tone,
+  confirmLabel,
+  cancelLabel,
+  destructive = false,
+  onConfirm,
+  onCancel,
+  onClosed,
+}) => {
+  const transition = useOverlayTransition(visible, onClosed);
+  const scale = transition.progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0.94, 1],
+  });
+
+  return (
+    <Overlay transition={transition} label={title} onClose={onCancel}>
+      <View style={styles.container}>
+        <Animated.View
+          onAccessibilityEscape={onCancel}
+          style={[
+            styles.dialog,
+            !visible && styles.closing,
+            { opacity: transition.progress, transform: [{ scale }] },
+          ]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <IconTile icon={icon} size={56} tone={tone} style={styles.icon} />
+            <AppText variant="header" role="heading" align="center">
+              {title}
+            </AppText>
+            {message ? (
+              <AppText color={colors.textSecondary} align="center">
+                {message}
+              </AppText>
+            ) : null}
+          </ScrollView>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            onPress={onConfirm}
+          />
+          {cancelLabel ? (
+            <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+          ) : null}
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    maxHeight: '90%',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  closing: { pointerEvents: 'none' },
+  content: { gap: spacing.sm, paddingBottom: spacing.md },
+  icon: { alignSelf: 'center', marginVertical: spacing.xs },
+});
+
+export default Dialog;

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../theme';
+import FormScrollView from './FormScrollView';
+
+const ScreenContent = ({ style, children }) => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <FormScrollView
+      style={styles.scrollView}
+      contentStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.page },
+        style,
+      ]}
+    >
+      {children}
+    </FormScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.page },
+});
+
+export default ScreenContent;

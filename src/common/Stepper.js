@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
+import Touchable from './Touchable';
+
+const Stepper = ({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  formatValue = String,
+  onPressValue,
+  inline = false,
+  style,
+}) => {
+  const { t } = useTranslation();
+  const valueText = (
+    <AppText
+      variant="header"
+      align="center"
+      aria-live="polite"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {formatValue(value)}
+    </AppText>
+  );
+
+  return (
+    <View style={[styles.stepper, inline && styles.inline, style]}>
+      <AppText
+        variant={inline ? 'bodyStrong' : 'secondary'}
+        align={inline ? 'left' : 'center'}
+        style={inline && styles.inlineLabel}
+      >
+        {label}
+      </AppText>
+      <Row gap={0} style={inline && styles.inlineControls}>
+        <IconButton
+          icon="minus"
+          label={t('decrease', { label })}
+          repeatable
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+          style={styles.button}
+        />
+        {onPressValue ? (
+          <Touchable
+            aria-label={t('labeled_value', {
+              label,
+              value: formatValue(value),
+            })}
+            onPress={onPressValue}
+            style={styles.value}
+          >
+            {valueText}
+          </Touchable>
+        ) : (
+          <View style={styles.value}>{valueText}</View>
+        )}
+        <IconButton
+          icon="plus"
+          label={t('increase', { label })}
+          repeatable
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+          style={styles.button}
+        />
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: { gap: spacing.xs },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  inlineLabel: { flex: 1 },
+  inlineControls: { width: 148 },
+  button: { borderRadius: radii.control },
+  value: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
+
+export default Stepper;

@@ -1,0 +1,5 @@
+import { useContext } from 'react';
+
+import { ReduceMotionContext } from '../context/ReduceMotionProvider';
+
+export const useReduceMotion = () => useContext(ReduceMotionContext);

@@ -1,0 +1,34 @@
+import { useMemo, useRef, useState } from 'react';
+
+/** State for one BottomSheet. `closeThen(action)` runs `action` once the sheet is gone. */
+export const useSheet = () => {
+  const [visible, setVisible] = useState(false);
+  const pendingActionRef = useRef(null);
+
+  const { open, close, closeThen, runPendingAction } = useMemo(
+    () => ({
+      open: () => {
+        pendingActionRef.current = null;
+        setVisible(true);
+      },
+      close: () => setVisible(false),
+      closeThen: action => {
+        pendingActionRef.current = action;
+        setVisible(false);
+      },
+      runPendingAction: () => {
+        const action = pendingActionRef.current;
+        pendingActionRef.current = null;
+        action?.();
+      },
+    }),
+    [],
+  );
+
+  return {
+    open,
+    close,
+    closeThen,
+    props: { visible, onClose: close, onClosed: runPendingAction },
+  };
+};

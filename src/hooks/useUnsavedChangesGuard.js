@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '../context/DialogProvider';
+
+/** Confirms before the screen is removed while `isDirty`. Call `allowLeave()` before navigating after a save. */
+export const useUnsavedChangesGuard = isDirty => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const isLeaveAllowedRef = useRef(false);
+
+  const confirmDiscard = () =>
+    dialog.confirm({
+      title: t('unsaved_title'),
+      message: t('unsaved_message'),
+      confirmLabel: t('unsaved_discard'),
+      cancelLabel: t('unsaved_keep'),
+      icon: 'pencil-off-outline',
+      destructive: true,
+    });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isLeaveAllowedRef.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const allowLeave = useCallback(() => {
+    isLeaveAllowedRef.current = true;
+  }, []);
+
+  return { allowLeave };
+};
