@@ -1,0 +1,20 @@
+export const MAX_AMOUNT_CENTS = 9999999999;
+export const MAX_LINE_COUNT = 100;
+export const MAX_PHOTO_COUNT = 20;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 5000;
+
+export const WHEEL_QUANTITY_RANGE = { min: 1, max: 8 };
+export const WHEEL_DIAMETER_RANGE = { min: 10, max: 30 };
+export const STAGE_RANGE = { min: 1, max: 4 };
+export const PART_QUANTITY_RANGE = { min: 1, max: 9999 };
+export const MEASURED_QUANTITY_RANGE = { min: 0.001, max: 9999 };
+export const COAT_RANGE = { min: 1, max: 3 };
+export const LENGTH_INCHES_RANGE = { min: 0.0001, max: 12000 };
+export const AREA_SQ_FT_RANGE = { min: 0.0001, max: 100000 };
+export const MARGIN_PCT_RANGE = { min: 0, max: 300 };
+export const TAX_PCT_RANGE = { min: 0, max: 100 };
+export const DEPOSIT_PCT_RANGE = { min: 0, max: 100 };
+export const ADJUSTMENT_PCT_RANGE = { min: -100, max: 1000 };
+export const COAT_MULTIPLIER_RANGE = { min: 0, max: 10 };
+export const VALIDITY_DAYS_RANGE = { min: 1, max: 365 };
