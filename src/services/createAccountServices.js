@@ -1,0 +1,48 @@
+import { openDatabase } from '../database/openDatabase';
+import { getDatabaseName } from './accountStorage';
+import { createColorService } from './colorService';
+import { createCustomerService } from './customerService';
+import { createDashboardService } from './dashboardService';
+import { createDraftService } from './draftService';
+import { createPriceListService } from './priceListService';
+import { createQuoteService } from './quoteService';
+import { createQuoteStatusService } from './quoteStatusService';
+import { createRateService } from './rateService';
+import { createShopService } from './shopService';
+import { createSyncService } from './sync/syncService';
+
+/** Opens the account's database and starts its background work. */
+export const createAccountServices = async ({ adapters, api, account }) => {
+  const database = await openDatabase(
+    adapters.sqlite,
+    getDatabaseName(account.id),
+  );
+  const context = { database, adapters, api, account };
+  const quoteService = createQuoteService(context);
+  const quoteStatusService = createQuoteStatusService(context);
+  const draftService = createDraftService({ database, quoteService });
+  const syncService = createSyncService(context);
+
+  syncService.start();
+
+  const close = async () => {
+    syncService.stop();
+    await draftService.flushDrafts();
+    await database.close();
+  };
+
+  return {
+    database,
+    shopService: createShopService(context),
+    rateService: createRateService(context),
+    customerService: createCustomerService(context),
+    dashboardService: createDashboardService(context),
+    priceListService: createPriceListService(context),
+    colorService: createColorService(context),
+    quoteService,
+    quoteStatusService,
+    draftService,
+    syncService,
+    close,
+  };
+};
