@@ -1,1 +1,3 @@
-export default {};
+export default {
+  name_required: 'Enter the customer’s name.',
+};
