@@ -1,0 +1,54 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+
+import { imagePicker } from './imagePicker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
+
+describe('imagePicker', () => {
+  it.each([
+    [
+      'ios',
+      { uri: 'file:///tmp/8F2C.jpg', type: 'image/jpg', fileName: '8F2C.jpg' },
+    ],
+    [
+      'android',
+      {
+        uri: 'file:///cache/rn_image_picker_lib_temp_8f2c.jpg',
+        type: 'image/jpeg',
+        fileName: '1000042.heic',
+      },
+    ],
+  ])('gives the uri of a photo picked on %s', async (platform, asset) => {
+    launchImageLibrary.mockResolvedValue({ assets: [asset] });
+
+    expect(await imagePicker.pickImage()).toEqual({ uri: asset.uri });
+  });
+
+  it('gives null when the picker is canceled', async () => {
+    launchImageLibrary.mockResolvedValue({ didCancel: true });
+
+    expect(await imagePicker.pickImage()).toBeNull();
+  });
+
+  it.each([
+    { errorCode: 'permission' },
+    { errorCode: 'others', errorMessage: 'Activity error' },
+  ])('rejects the resolved error $errorCode', async response => {
+    launchImageLibrary.mockResolvedValue(response);
+
+    await expect(imagePicker.pickImage()).rejects.toThrow(response.errorCode);
+  });
+
+  it.each([{ assets: [] }, { assets: [{ width: 0, height: 0 }] }])(
+    'rejects %j, which has no file',
+    async response => {
+      launchImageLibrary.mockResolvedValue(response);
+
+      await expect(imagePicker.pickImage()).rejects.toThrow(
+        'no asset with a uri',
+      );
+    },
+  );
+});
