@@ -1,1 +1,3 @@
-export default {};
+import TakePhotoScreen from './TakePhotoScreen';
+
+export default { TakePhoto: TakePhotoScreen };

@@ -1,0 +1,86 @@
+import {
+  findNextDeletion,
+  findNextUpload,
+} from '../database/repositories/photoQueueRepository';
+import { createPhotoTransfers, RETRY_BACKOFF } from './photoTransfers';
+
+/**
+ * Sends the uploads and deletions queued in SQLite. They run one at a time, so
+ * the deletion of a photo always follows an upload of it that is in flight.
+ */
+export const createPhotoUploadQueue = context => {
+  const { database } = context;
+  const { appState, clock, network } = context.adapters;
+  const transfers = createPhotoTransfers(context);
+  let unsubscribeFunctions = [];
+  let isStarted = false;
+  let isRunning = false;
+  let isRunRequested = false;
+  let timer = null;
+
+  const getRemainingDelayMs = task => {
+    if (!task) {
+      return Infinity;
+    }
+    const delayMs = task.nextAttemptAt - clock.now();
+    // A delay beyond the longest backoff means that the clock was set back.
+    return delayMs > RETRY_BACKOFF.maxDelayMs ? 0 : delayMs;
+  };
+
+  /** Gives the time until the next task is due, or Infinity if only an event can make one due. */
+  const runDueTasks = async () => {
+    while (isStarted && network.isOnline()) {
+      const [upload, deletion] = await database.read(async sql => [
+        await findNextUpload(sql),
+        await findNextDeletion(sql),
+      ]);
+      const uploadDelayMs = getRemainingDelayMs(upload);
+      const deletionDelayMs = getRemainingDelayMs(deletion);
+      // Deletions go first, because they free quota for the uploads.
+      if (deletionDelayMs <= 0) {
+        await transfers.attemptDeletion(deletion);
+      } else if (uploadDelayMs <= 0) {
+        await transfers.attemptUpload(upload);
+      } else {
+        return Math.min(uploadDelayMs, deletionDelayMs);
+      }
+    }
+    return Infinity;
+  };
+
+  const requestRun = async () => {
+    isRunRequested = true;
+    if (isRunning) {
+      return;
+    }
+    isRunning = true;
+    clearTimeout(timer);
+    let delayMs;
+    while (isRunRequested) {
+      isRunRequested = false;
+      // After a storage, session or connection error the task is still queued.
+      delayMs = await runDueTasks().catch(() => RETRY_BACKOFF.initialDelayMs);
+    }
+    isRunning = false;
+    if (isStarted && delayMs < Infinity) {
+      timer = setTimeout(requestRun, delayMs);
+    }
+  };
+
+  const start = () => {
+    isStarted = true;
+    unsubscribeFunctions = [database, network, appState].map(source =>
+      source.subscribe(requestRun),
+    );
+    requestRun();
+  };
+
+  /** Does not wait for a request in flight; both routes are idempotent, so the next start repeats it. */
+  const stop = () => {
+    isStarted = false;
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    clearTimeout(timer);
+  };
+
+  return { start, stop };
+};
