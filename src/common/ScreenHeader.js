@@ -33,7 +33,7 @@ const ScreenHeader = ({
         { paddingTop: insets.top + spacing.sm },
       ]}
     >
-      <Row style={styles.titleRow}>
+      <Row wrap={large} style={styles.titleRow}>
         {!large && (
           <View style={styles.side}>
             {onBack !== null && (
@@ -46,7 +46,7 @@ const ScreenHeader = ({
             )}
           </View>
         )}
-        <View style={[styles.titles, large && styles.largeTitles]}>
+        <View style={large ? styles.largeTitles : styles.titles}>
           <AppText
             role="heading"
             variant={large ? 'title' : 'header'}
@@ -67,7 +67,7 @@ const ScreenHeader = ({
             </AppText>
           ) : null}
         </View>
-        <Row style={styles.side}>{right}</Row>
+        {right || !large ? <Row style={styles.side}>{right}</Row> : null}
       </Row>
       {children}
     </View>
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.touchTarget },
   side: { minWidth: sizes.touchTarget },
   titles: { flex: 1 },
-  largeTitles: { paddingLeft: spacing.xs },
+  largeTitles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xs },
 });
 
 export default ScreenHeader;

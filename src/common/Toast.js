@@ -50,6 +50,7 @@ const CountdownBar = ({ durationMs }) => {
   );
 };
 
+/** `actionDelayMs` ignores touches at first, for a toast that appears under the finger that caused it. */
 const Toast = ({
   message,
   tone = 'success',
@@ -57,19 +58,26 @@ const Toast = ({
   onAction,
   durationMs,
   showCountdown = false,
+  actionDelayMs = 0,
 }) => {
   const shouldReduceMotion = useReduceMotion();
   const translateY = useAnimatedNumber(0, spacing.md);
+  const [isActionReady, setIsActionReady] = useState(actionDelayMs === 0);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsActionReady(true), actionDelayMs);
+    return () => clearTimeout(timeout);
+  }, [actionDelayMs]);
+
   return (
     <Animated.View
       style={[
         styles.toast,
-        !actionLabel && styles.passive,
+        !(actionLabel && isActionReady) && styles.passive,
         { transform: [{ translateY }] },
       ]}
     >

@@ -6,7 +6,7 @@ const CENTER = WHEEL_VIEW_SIZE / 2;
 const RADII = {
   rim: 99,
   lip: 85,
-  barrel: 67,
+  barrel: 69,
   face: 24,
   lugCircle: 16.5,
   cap: 9,
@@ -142,8 +142,8 @@ export const buildWheelShapes = wheel => {
     buildSectionShape('barrel'),
     // A gray veil separates the barrel from spokes of the same color, light or dark.
     buildShape('barrelDepth', WHEEL_SECTION_PATHS.barrel, {
-      fill: '#77716D',
-      fillOpacity: 0.34,
+      fill: '#817B77',
+      fillOpacity: 0.5,
     }),
     buildShape('lipShadow', DETAIL_PATHS.lipShadow, SHADE),
     buildSectionShape('spokes'),

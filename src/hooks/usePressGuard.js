@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Wraps `onPress` to ignore the second tap of a double tap, and any tap while its promise is pending. */
 export const usePressGuard = onPress => {

@@ -1,5 +1,7 @@
+import ErrorState from '../common/ErrorState';
 import LoadingState from '../common/LoadingState';
 import { useSetupStep } from '../hooks/useSetupStep';
+import RestoreScreen from '../screens/backup/RestoreScreen';
 import customerRoutes from '../screens/customers/routes';
 import dashboardRoutes from '../screens/dashboard/routes';
 import photoRoutes from '../screens/photos/routes';
@@ -8,12 +10,13 @@ import quoteEditorRoutes from '../screens/quotes/editor/routes';
 import quotePreviewRoutes from '../screens/quotes/preview/routes';
 import scanRoutes from '../screens/scan/routes';
 import accountRoutes from '../screens/settings/account/routes';
-import backupRoutes from '../screens/settings/backup/routes';
 import settingsRoutes from '../screens/settings/routes';
 import RatesSetupScreen from '../screens/settings/setup/RatesSetupScreen';
 import ShopSetupScreen from '../screens/settings/setup/ShopSetupScreen';
 import MainTabNavigator from './MainTabNavigator';
 import StackNavigator from './StackNavigator';
+
+const RESTORE_ROUTES = { Restore: RestoreScreen };
 
 const SETUP_ROUTES = {
   ShopSetup: ShopSetupScreen,
@@ -31,27 +34,38 @@ const MAIN_ROUTES = {
   ...customerRoutes,
   ...settingsRoutes,
   ...accountRoutes,
-  ...backupRoutes,
 };
 
-const AccountNavigator = () => {
-  const setupStep = useSetupStep();
-
+const renderStep = setupStep => {
+  if (setupStep === 'restore') {
+    return <StackNavigator key="restore" routes={RESTORE_ROUTES} />;
+  }
   if (setupStep === 'complete') {
     return (
       <StackNavigator key="main" routes={MAIN_ROUTES} initialRouteName="Tabs" />
     );
   }
-  if (setupStep === 'shop' || setupStep === 'rates') {
-    return (
-      <StackNavigator
-        key="setup"
-        routes={SETUP_ROUTES}
-        initialRouteName={setupStep === 'shop' ? 'ShopSetup' : 'RatesSetup'}
-      />
-    );
+  return (
+    <StackNavigator
+      key="setup"
+      routes={SETUP_ROUTES}
+      initialRouteName={setupStep === 'shop' ? 'ShopSetup' : 'RatesSetup'}
+    />
+  );
+};
+
+const AccountNavigator = () => {
+  const { data: setupStep, error, refetch } = useSetupStep();
+
+  // A failed refetch keeps the known step, so it never unmounts the open screens.
+  if (setupStep) {
+    return renderStep(setupStep);
   }
-  return <LoadingState />;
+  return error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <LoadingState />
+  );
 };
 
 export default AccountNavigator;

@@ -37,6 +37,7 @@ export const tones = {
   success: { text: colors.success, fill: '#D5F5E3' },
   warning: { text: colors.warning, fill: '#FEF0C7' },
   danger: { text: colors.danger, fill: colors.dangerTint },
+  destructive: { text: colors.onPrimary, fill: colors.danger },
 };
 
 export const spacing = {

@@ -1,1 +1,3 @@
-export default {};
+import FollowUpsScreen from './FollowUpsScreen';
+
+export default { FollowUps: FollowUpsScreen };

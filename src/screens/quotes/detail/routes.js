@@ -1,1 +1,3 @@
-export default {};
+import QuoteDetailScreen from './QuoteDetailScreen';
+
+export default { QuoteDetail: QuoteDetailScreen };

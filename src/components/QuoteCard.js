@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../common/AppText';
+import Badge from '../common/Badge';
+import Card from '../common/Card';
+import Row from '../common/Row';
+import { countDaysBetween } from '../domain/calendar';
+import { joinDetails, summarizeLineItems } from '../domain/lineItemText';
+import { formatCompactDate } from '../domain/quoteListDates';
+import { formatQuoteNumber } from '../domain/quoteNumber';
+import { isQuoteExpired } from '../domain/quoteStatus';
+import { useFormatters } from '../hooks/useFormatters';
+import { useToday } from '../hooks/useToday';
+import { colors, spacing } from '../theme';
+import LineItemThumbnail from './LineItemThumbnail';
+import StatusChip from './StatusChip';
+
+/** `showExpiry` replaces the quote's date with the days left until it expires. */
+const QuoteCard = ({ quote, showExpiry = false, style, ...cardProps }) => {
+  const { t } = useTranslation('quotes');
+  const { locale, formatAmount, formatTime } = useFormatters();
+  const today = useToday();
+
+  const getDateText = () => {
+    if (showExpiry) {
+      return t('expires', { count: countDaysBetween(today, quote.validUntil) });
+    }
+    return quote.quotedOn === today
+      ? formatTime(quote.quotedAt)
+      : formatCompactDate(quote.quotedOn, today, locale);
+  };
+
+  return (
+    <Card padded={false} style={[styles.card, style]} {...cardProps}>
+      <LineItemThumbnail lineItem={quote.firstLineItem} />
+      <View style={styles.body}>
+        <Row align="flex-start">
+          <AppText
+            variant="bodyStrong"
+            color={quote.customerName ? colors.text : colors.textSecondary}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {quote.customerName ?? t('no_customer')}
+          </AppText>
+          <AppText variant="bodyStrong" tabular>
+            {formatAmount(quote.totalCents, quote.currency)}
+          </AppText>
+        </Row>
+        <AppText variant="secondary" numberOfLines={1}>
+          {summarizeLineItems(quote, locale)}
+        </AppText>
+        <Row wrap gap={spacing.xs}>
+          <AppText variant="caption" style={styles.reference}>
+            {joinDetails([formatQuoteNumber(quote.number), getDateText()])}
+          </AppText>
+          <Row gap={spacing.xs}>
+            {isQuoteExpired(quote, today) && (
+              <Badge label={t('expired')} tone="warning" />
+            )}
+            <StatusChip status={quote.status} />
+          </Row>
+        </Row>
+        {quote.hasDuplicateNumber && (
+          <Badge
+            label={t('duplicate_number')}
+            tone="warning"
+            icon="alert-outline"
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  body: { flex: 1, gap: spacing.xxs },
+  name: { flex: 1 },
+  reference: { flexGrow: 1, flexBasis: 96 },
+});
+
+export default memo(QuoteCard);

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../common/Card';
+import EmptyState from '../../common/EmptyState';
+import Notice from '../../common/Notice';
+import { useFormatters } from '../../hooks/useFormatters';
+import FollowUpSection from './FollowUpSection';
+import StatusCounts from './StatusCounts';
+import WeeklyChartCard from './WeeklyChartCard';
+
+const DashboardContent = ({ dashboard, period, onNewQuote }) => {
+  const { counts, fromDate, toDate, otherCurrencies } = dashboard;
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+  const { formatWholeAmount } = useFormatters();
+
+  if (!dashboard.hasAnyQuote) {
+    return (
+      <EmptyState
+        title={t('empty_title')}
+        message={t('empty_message')}
+        actionLabel={t('empty_action')}
+        onAction={onNewQuote}
+      />
+    );
+  }
+
+  const isPeriodEmpty = Object.values(counts).every(count => count === 0);
+
+  return (
+    <>
+      <StatusCounts
+        counts={counts}
+        onPressStatus={status =>
+          navigation.navigate('Quotes', { status, fromDate, toDate })
+        }
+      />
+      {otherCurrencies.map(({ currency, acceptedCents, sentCents }) => (
+        <Notice
+          key={currency}
+          tone="neutral"
+          icon="cash-multiple"
+          message={t('other_currency', {
+            currency,
+            accepted: formatWholeAmount(acceptedCents, currency),
+            sent: formatWholeAmount(sentCents, currency),
+          })}
+        />
+      ))}
+      {isPeriodEmpty ? (
+        <Card>
+          <EmptyState
+            compact
+            illustration="quotes"
+            title={t(`empty_${period}`)}
+            message={t('empty_period_message')}
+            actionLabel={t('empty_period_action')}
+            onAction={() => navigation.navigate('Quotes', { status: null })}
+          />
+        </Card>
+      ) : (
+        <WeeklyChartCard dashboard={dashboard} />
+      )}
+      <FollowUpSection followUps={dashboard.followUps} />
+    </>
+  );
+};
+
+export default DashboardContent;

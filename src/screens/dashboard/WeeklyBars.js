@@ -1,0 +1,148 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import AppText from '../../common/AppText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors, spacing, typography } from '../../theme';
+import {
+  formatAxisAmount,
+  getAxisMaximumCents,
+  listLabeledIndexes,
+} from './chartAxes';
+
+const PLOT_HEIGHT = 112;
+// BarChart always draws this much space above its top rule.
+const PLOT_TOP_INSET = 10;
+const MAX_BAR_WIDTH = 36;
+const BAR_WIDTH_RATIO = 0.66;
+const DATE_LABEL_WIDTH = 52;
+const AXIS_CHARACTER_WIDTH = 7.5;
+
+/** `getWeekLabel(week)` names each bar for screen readers. */
+const WeeklyBars = ({
+  weeks,
+  currency,
+  width,
+  selectedWeek,
+  onSelectWeek,
+  getWeekLabel,
+}) => {
+  const { locale, formatDate } = useFormatters();
+
+  const maximumCents = getAxisMaximumCents(
+    Math.max(...weeks.map(week => week.valueCents)),
+  );
+  const axisLabels = [maximumCents, maximumCents / 2, 0].map(cents =>
+    formatAxisAmount(cents, currency, locale),
+  );
+  const axisWidth =
+    Math.max(...axisLabels.map(label => label.length)) * AXIS_CHARACTER_WIDTH +
+    spacing.sm;
+  const plotWidth = width - axisWidth;
+  const columnWidth = plotWidth / weeks.length;
+  const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
+  const barGap = columnWidth - barWidth;
+  const bars = weeks.map(week => ({
+    value: week.valueCents,
+    frontColor: week === selectedWeek ? colors.primary : colors.primaryMuted,
+  }));
+
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden style={[styles.valueAxis, { width: axisWidth }]}>
+        {axisLabels.map(label => (
+          <AppText
+            key={label}
+            variant="tab"
+            color={colors.textSecondary}
+            allowFontScaling={false}
+          >
+            {label}
+          </AppText>
+        ))}
+      </View>
+      <View style={{ width: plotWidth }}>
+        <View aria-hidden style={styles.plot}>
+          <BarChart
+            data={bars}
+            width={plotWidth}
+            height={PLOT_HEIGHT}
+            maxValue={maximumCents}
+            noOfSections={2}
+            barWidth={barWidth}
+            spacing={barGap}
+            initialSpacing={barGap / 2}
+            endSpacing={0}
+            barBorderTopLeftRadius={5}
+            barBorderTopRightRadius={5}
+            rulesType="solid"
+            rulesColor={colors.divider}
+            xAxisColor={colors.divider}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            yAxisExtraHeight={0}
+            hideYAxisText
+            disableScroll
+            disablePress
+          />
+        </View>
+        <View aria-hidden style={styles.dateAxis}>
+          {listLabeledIndexes(
+            weeks.length,
+            Math.floor(plotWidth / DATE_LABEL_WIDTH),
+          ).map(index => (
+            <AppText
+              key={index}
+              variant="tab"
+              color={colors.textSecondary}
+              align="center"
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={[
+                styles.dateLabel,
+                { left: (index + 0.5) * columnWidth - DATE_LABEL_WIDTH / 2 },
+              ]}
+            >
+              {formatDate(weeks[index].startDate, 'short')}
+            </AppText>
+          ))}
+        </View>
+        {/* BarChart's own targets have no label, and no height in a week of zero. */}
+        <View
+          role="radiogroup"
+          style={[StyleSheet.absoluteFill, styles.columns]}
+        >
+          {weeks.map(week => (
+            <Pressable
+              key={week.startDate}
+              role="radio"
+              aria-label={getWeekLabel(week)}
+              aria-checked={week === selectedWeek}
+              onPress={() => onSelectWeek(week)}
+              style={styles.column}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row' },
+  valueAxis: {
+    height: PLOT_HEIGHT + typography.tab.lineHeight,
+    marginTop: PLOT_TOP_INSET - typography.tab.lineHeight / 2,
+    justifyContent: 'space-between',
+  },
+  plot: {
+    height: PLOT_TOP_INSET + PLOT_HEIGHT + spacing.xs,
+    overflow: 'hidden',
+  },
+  dateAxis: { height: typography.tab.lineHeight, marginTop: spacing.xxs },
+  dateLabel: { position: 'absolute', width: DATE_LABEL_WIDTH },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
+
+export default WeeklyBars;

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import AppText from '../../common/AppText';
+import Card from '../../common/Card';
+import Row from '../../common/Row';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+import WeeklyBars from './WeeklyBars';
+
+const HORIZONTAL_INSET = 2 * (spacing.page + spacing.lg);
+
+const WeeklyChartCard = ({ dashboard }) => {
+  const { currency, fromDate, sentCents } = dashboard;
+  const { t } = useTranslation('dashboard');
+  const { formatDate, formatWholeAmount } = useFormatters();
+  const { width } = useWindowDimensions();
+  const [selectedStartDate, setSelectedStartDate] = useState(null);
+
+  // The first bar counts only the days inside the period, so it is labeled from there.
+  const weeks = dashboard.weeks.map(week =>
+    week.startDate < fromDate ? { ...week, startDate: fromDate } : week,
+  );
+  const currentWeek = weeks[weeks.length - 1];
+  const selectedWeek =
+    weeks.find(week => week.startDate === selectedStartDate) ?? currentWeek;
+
+  const getWeekLabel = week =>
+    t(week === currentWeek ? 'this_week' : 'week_of', {
+      date: formatDate(week.startDate, 'short'),
+      amount: formatWholeAmount(week.valueCents, currency),
+    });
+
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <AppText variant="section" role="heading" style={styles.title}>
+          {t('chart_title')}
+        </AppText>
+        <AppText
+          variant="secondary"
+          align="right"
+          aria-live="polite"
+          style={styles.selection}
+        >
+          {getWeekLabel(selectedWeek)}
+        </AppText>
+      </Row>
+      <WeeklyBars
+        weeks={weeks}
+        currency={currency}
+        width={width - HORIZONTAL_INSET}
+        selectedWeek={selectedWeek}
+        onSelectWeek={week => setSelectedStartDate(week.startDate)}
+        getWeekLabel={getWeekLabel}
+      />
+      {sentCents === 0 && (
+        <AppText variant="secondary" align="center">
+          {t('chart_empty')}
+        </AppText>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  title: { maxWidth: '62%' },
+  selection: { flex: 1, paddingTop: 3 },
+});
+
+export default WeeklyChartCard;
