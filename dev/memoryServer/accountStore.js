@@ -48,10 +48,14 @@ export const createAccountStore = state => {
     return issueTokens(session, 0);
   };
 
-  const getValidSession = grant => {
+  const assertAccountExists = grant => {
     if (grant?.session.account.isDeleted) {
       throw new HttpError(410, 'account_deleted');
     }
+  };
+
+  const getValidSession = grant => {
+    assertAccountExists(grant);
     if (!grant || grant.isExpired || grant.session.isRevoked) {
       throw new HttpError(401, 'invalid_token');
     }
@@ -76,6 +80,7 @@ export const createAccountStore = state => {
     const grant = refreshGrantsByToken.get(refreshToken);
     const session = getValidSession(grant);
     if (grant.generation < session.generation - 1) {
+      revokeSession(session);
       throw new HttpError(401, 'invalid_token');
     }
     return issueTokens(session, grant.generation + 1);
@@ -92,6 +97,7 @@ export const createAccountStore = state => {
 
     endSession: refreshToken => {
       const grant = refreshGrantsByToken.get(refreshToken);
+      assertAccountExists(grant);
       if (grant) {
         revokeSession(grant.session);
       }

@@ -1,8 +1,7 @@
-import { validate as isUuid } from 'uuid';
-
 import { HttpError, validateFields } from './HttpError';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+const PHOTO_ID_PATTERN = /^[A-Za-z0-9][\w.-]{0,63}$/;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 
@@ -16,7 +15,10 @@ export const createPhotoRoutes = accountStore => ({
     const { account } = accountStore.authenticate(accessToken);
     const id = form.get('photoId');
     const file = form.get('file');
-    validateFields({ photoId: isUuid(id), file: Boolean(file?.arrayBuffer) });
+    validateFields({
+      photoId: PHOTO_ID_PATTERN.test(id),
+      file: Boolean(file?.arrayBuffer),
+    });
     if (file.size > MAX_PHOTO_BYTES) {
       throw new HttpError(413, 'payload_too_large');
     }
@@ -32,7 +34,7 @@ export const createPhotoRoutes = accountStore => ({
     const { account } = accountStore.authenticate(accessToken);
     const photo = account.photosById.get(pathId);
     if (!photo) {
-      throw new HttpError(404, 'photo_not_found');
+      throw new HttpError(404, 'not_found');
     }
     return { status: 200, bytes: photo.bytes };
   },

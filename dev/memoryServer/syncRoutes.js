@@ -42,7 +42,10 @@ export const createSyncRoutes = accountStore => ({
     const previousRevision = account.latestRevision;
     const results = changes.map(change => applyChange(account, change));
     if (account.latestRevision > previousRevision) {
-      accountStore.publishEvent(account, { type: 'records_changed' });
+      accountStore.publishEvent(account, {
+        type: 'records_changed',
+        revision: account.latestRevision,
+      });
     }
     return { status: 200, body: { results } };
   },

@@ -1,6 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
 
+import LoadingState from '../common/LoadingState';
+import AccountOpenError from '../components/AccountOpenError';
 import { createQueryClient } from './createQueryClient';
 import { useServices } from './ServicesProvider';
 
@@ -33,6 +35,7 @@ const AccountScope = ({ services, children }) => {
 const AccountProvider = ({ children }) => {
   const { sessionService } = useServices();
   const [result, setResult] = useState({});
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     let isMounted = true;
@@ -44,13 +47,24 @@ const AccountProvider = ({ children }) => {
       isMounted = false;
       sessionService.closeAccount();
     };
-  }, [sessionService]);
+  }, [sessionService, retryCount]);
+
+  const handleRetry = () => {
+    setResult({});
+    setRetryCount(retryCount + 1);
+  };
 
   if (result.error) {
-    throw result.error;
+    return (
+      <AccountOpenError
+        error={result.error}
+        onRetry={handleRetry}
+        onSignOut={sessionService.signOut}
+      />
+    );
   }
   if (!result.services) {
-    return null;
+    return <LoadingState />;
   }
   return <AccountScope services={result.services}>{children}</AccountScope>;
 };

@@ -4,6 +4,8 @@ import { createColorService } from './colorService';
 import { createCustomerService } from './customerService';
 import { createDashboardService } from './dashboardService';
 import { createDraftService } from './draftService';
+import { createPhotoService } from './photoService';
+import { createPhotoUploadQueue } from './photoUploadQueue';
 import { createPriceListService } from './priceListService';
 import { createQuoteService } from './quoteService';
 import { createQuoteStatusService } from './quoteStatusService';
@@ -22,11 +24,16 @@ export const createAccountServices = async ({ adapters, api, account }) => {
   const quoteStatusService = createQuoteStatusService(context);
   const draftService = createDraftService({ database, quoteService });
   const syncService = createSyncService(context);
+  const photoService = createPhotoService(context);
+  const photoUploadQueue = createPhotoUploadQueue(context);
 
   syncService.start();
+  photoUploadQueue.start();
+  photoService.removeOrphanFiles();
 
   const close = async () => {
     syncService.stop();
+    photoUploadQueue.stop();
     await draftService.flushDrafts();
     await database.close();
   };
@@ -42,6 +49,8 @@ export const createAccountServices = async ({ adapters, api, account }) => {
     quoteService,
     quoteStatusService,
     draftService,
+    photoService,
+    photoUploadQueue,
     syncService,
     close,
   };

@@ -1,8 +1,21 @@
+import { getDeviceSettings } from '../database/repositories/deviceSettingRepository';
 import {
   findNextDeletion,
   findNextUpload,
 } from '../database/repositories/photoQueueRepository';
+import { countPendingChanges } from '../database/repositories/syncStateRepository';
 import { createPhotoTransfers, RETRY_BACKOFF } from './photoTransfers';
+
+// A push follows a pull, so only after one does this phone know that no other uses the photo.
+const findSafeDeletion = async sql => {
+  const deletion = await findNextDeletion(sql);
+  if (!deletion) {
+    return null;
+  }
+  const { backupEnabled } = await getDeviceSettings(sql);
+  const isAwaitingSync = backupEnabled && (await countPendingChanges(sql)) > 0;
+  return isAwaitingSync ? null : deletion;
+};
 
 /**
  * Sends the uploads and deletions queued in SQLite. They run one at a time, so
@@ -32,7 +45,7 @@ export const createPhotoUploadQueue = context => {
     while (isStarted && network.isOnline()) {
       const [upload, deletion] = await database.read(async sql => [
         await findNextUpload(sql),
-        await findNextDeletion(sql),
+        await findSafeDeletion(sql),
       ]);
       const uploadDelayMs = getRemainingDelayMs(upload);
       const deletionDelayMs = getRemainingDelayMs(deletion);

@@ -103,9 +103,13 @@ export const createSessionService = ({ adapters, store }) => {
     if (!session) {
       return;
     }
-    // Signing out works offline; a refresh token that is not revoked expires on the server.
-    authApi.logOut(session.credentials.getRefreshToken()).catch(() => {});
     await endSession(session, null);
+    // Signing out works offline; a refresh token that is not revoked expires on the server.
+    authApi.logOut(session.credentials.getRefreshToken()).catch(error => {
+      if (isAccountDeletedError(error)) {
+        handleAccountDeleted(session);
+      }
+    });
   };
 
   const deleteAccount = async () => {

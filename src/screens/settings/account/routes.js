@@ -1,1 +1,3 @@
-export default {};
+import DeleteAccountScreen from './DeleteAccountScreen';
+
+export default { DeleteAccount: DeleteAccountScreen };

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '../../common/AppText';
+import FormScrollView from '../../common/FormScrollView';
+import IconButton from '../../common/IconButton';
+import Screen from '../../common/Screen';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { colors, radii, sizes, spacing } from '../../theme';
+import AuthBackdrop from './AuthBackdrop';
+import WheelShowcase from './WheelShowcase';
+
+/** The hero and the form scroll together; `footer` stays above the keyboard. */
+const AuthLayout = ({ title, tagline, onBack, footer, children }) => {
+  const { t } = useTranslation('account');
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <Screen statusBarStyle="light-content">
+      <AuthBackdrop />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
+        <FormScrollView style={styles.fill}>
+          <View style={styles.brand}>
+            <AppText
+              variant={tagline ? 'hero' : 'title'}
+              color={colors.onPrimary}
+            >
+              {t('app_name')}
+            </AppText>
+            {tagline ? (
+              <AppText
+                color={colors.onHeroSecondary}
+                align="center"
+                style={styles.tagline}
+              >
+                {tagline}
+              </AppText>
+            ) : null}
+            {onBack && (
+              <IconButton
+                icon="arrow-left"
+                label={t('common:back')}
+                variant="onDark"
+                onPress={onBack}
+                style={styles.backButton}
+              />
+            )}
+          </View>
+          <WheelShowcase />
+          <View style={styles.form}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {children}
+          </View>
+        </FormScrollView>
+        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  brand: {
+    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  tagline: { maxWidth: 260 },
+  backButton: { position: 'absolute', top: spacing.sm, left: spacing.page },
+  form: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.xs,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.surface,
+    // Fills the gap that an iOS overscroll opens between the form and the footer.
+    boxShadow: `0 120px 0 ${colors.surface}`,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
+});
+
+export default AuthLayout;
