@@ -1,10 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../common/Button';
+import Chip from '../../common/Chip';
+import PagedList from '../../common/PagedList';
+import Row from '../../common/Row';
 import Screen from '../../common/Screen';
 import ScreenHeader from '../../common/ScreenHeader';
+import SearchField from '../../common/SearchField';
+import { useCustomers } from '../../hooks/useCustomers';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { spacing } from '../../theme';
+import CustomerCard from './CustomerCard';
+import CustomersEmptyState from './CustomersEmptyState';
 
-const CustomersScreen = () => (
-  <Screen>
-    <ScreenHeader large title="Customers" />
-  </Screen>
-);
+const ACTIVE_FILTERS = { searchText: '', archived: false };
+const ARCHIVED_FILTERS = { searchText: '', archived: true };
+
+const renderCustomer = ({ item }) => <CustomerCard customer={item} />;
+
+const CustomersScreen = ({ navigation }) => {
+  const { t } = useTranslation('customers');
+  const isNarrow = useIsNarrowLayout();
+  const [filters, setFilters] = useState(ACTIVE_FILTERS);
+  const customersQuery = useCustomers(filters);
+  const hasArchivedCustomers = useCustomers(ARCHIVED_FILTERS).data?.length > 0;
+  // Placeholder rows belong to the previous filters, so they say nothing about the whole list.
+  const hasNoCustomers =
+    filters.searchText === '' &&
+    !filters.archived &&
+    !hasArchivedCustomers &&
+    !customersQuery.isPlaceholderData &&
+    customersQuery.data?.length === 0;
+
+  const updateFilters = changes => setFilters({ ...filters, ...changes });
+  const handleAddCustomer = () => navigation.navigate('CustomerEdit');
+
+  return (
+    <Screen>
+      <ScreenHeader
+        large
+        title={t('title')}
+        right={
+          <Button
+            compact
+            icon="plus"
+            label={t(isNarrow ? 'new_customer_short' : 'new_customer')}
+            aria-label={t('new_customer')}
+            onPress={handleAddCustomer}
+          />
+        }
+      >
+        {!hasNoCustomers && (
+          <>
+            <SearchField
+              value={filters.searchText}
+              onChangeText={searchText => updateFilters({ searchText })}
+              placeholder={t('search')}
+            />
+            <Row
+              role="radiogroup"
+              aria-label={t('filter')}
+              style={styles.chips}
+            >
+              <Chip
+                label={t('active')}
+                selected={!filters.archived}
+                onPress={() => updateFilters({ archived: false })}
+              />
+              <Chip
+                label={t('archived')}
+                selected={filters.archived}
+                onPress={() => updateFilters({ archived: true })}
+              />
+            </Row>
+          </>
+        )}
+      </ScreenHeader>
+      <PagedList
+        key={JSON.stringify(filters)}
+        aria-label={t('list_label')}
+        query={customersQuery}
+        renderItem={renderCustomer}
+        ListEmptyComponent={
+          customersQuery.isPlaceholderData && !filters.searchText ? null : (
+            <CustomersEmptyState
+              filters={filters}
+              hasArchivedCustomers={hasArchivedCustomers}
+              onChangeFilters={updateFilters}
+              onAddCustomer={handleAddCustomer}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: { marginTop: -spacing.xs },
+});
 
 export default CustomersScreen;

@@ -1,1 +1,7 @@
-export default {};
+import CustomerDetailScreen from './CustomerDetailScreen';
+import CustomerEditScreen from './CustomerEditScreen';
+
+export default {
+  CustomerDetail: CustomerDetailScreen,
+  CustomerEdit: CustomerEditScreen,
+};

@@ -1,1 +1,13 @@
-export default {};
+import PriceListItemScreen from './priceList/PriceListItemScreen';
+import PriceListScreen from './priceList/PriceListScreen';
+import RateHistoryScreen from './rates/RateHistoryScreen';
+import RatesScreen from './rates/RatesScreen';
+import ShopProfileScreen from './shop/ShopProfileScreen';
+
+export default {
+  ShopProfile: ShopProfileScreen,
+  Rates: RatesScreen,
+  RateHistory: RateHistoryScreen,
+  PriceList: PriceListScreen,
+  PriceListItem: PriceListItemScreen,
+};

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../common/AppText';
+import Row from '../../../common/Row';
+import { colors } from '../../../theme';
+
+/** A labeled value, with `previousValue` struck through beside it when that differs. */
+const ValueChangeRow = ({ label, value, previousValue = value }) => {
+  const { t } = useTranslation('settings');
+  const isChanged = previousValue !== value;
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={t(isChanged ? 'changed_value' : 'common:labeled_value', {
+        label,
+        value,
+        previousValue,
+      })}
+    >
+      <AppText color={colors.textSecondary} style={styles.label}>
+        {label}
+      </AppText>
+      <Row wrap style={styles.values}>
+        {isChanged && (
+          <AppText variant="secondary" tabular style={styles.previousValue}>
+            {previousValue}
+          </AppText>
+        )}
+        <AppText variant="bodyStrong" tabular>
+          {value}
+        </AppText>
+      </Row>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  values: { maxWidth: '60%', justifyContent: 'flex-end', rowGap: 0 },
+  previousValue: { textDecorationLine: 'line-through' },
+});
+
+export default ValueChangeRow;
