@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   'd3-[^/]+',
+  'exifreader',
   'gifted-charts-core',
   'immer',
   'internmap',
