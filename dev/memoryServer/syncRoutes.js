@@ -1,8 +1,24 @@
-import { validateFields } from './HttpError';
+import { HttpError, validateFields } from './HttpError';
 
 const MAX_PUSH_CHANGES = 200;
+const MAX_RECORD_BYTES = 512 * 1024;
 const MAX_PULL_RECORDS = 1000;
 const DEFAULT_PULL_RECORDS = 500;
+
+const isValidId = id => typeof id === 'string' && /^.{1,64}$/su.test(id);
+
+const isValidChange = change =>
+  /^[a-z][a-z0-9_-]*$/.test(change.kind) &&
+  isValidId(change.id) &&
+  isValidId(change.changeId) &&
+  Number.isInteger(change.baseRevision) &&
+  Number.isInteger(change.schemaVersion) &&
+  typeof change.deleted === 'boolean' &&
+  typeof change.data === 'object' &&
+  change.data !== null;
+
+const isOversized = ({ data }) =>
+  new TextEncoder().encode(JSON.stringify(data)).length > MAX_RECORD_BYTES;
 
 const applyChange = (account, change) => {
   const { kind, id, changeId, baseRevision, schemaVersion, deleted, data } =
@@ -38,7 +54,13 @@ const applyChange = (account, change) => {
 export const createSyncRoutes = accountStore => ({
   'POST /sync/push': ({ accessToken, body: { changes } }) => {
     const { account } = accountStore.authenticate(accessToken);
-    validateFields({ changes: changes.length <= MAX_PUSH_CHANGES });
+    validateFields({
+      changes:
+        changes.length <= MAX_PUSH_CHANGES && changes.every(isValidChange),
+    });
+    if (changes.some(isOversized)) {
+      throw new HttpError(413, 'payload_too_large');
+    }
     const previousRevision = account.latestRevision;
     const results = changes.map(change => applyChange(account, change));
     if (account.latestRevision > previousRevision) {

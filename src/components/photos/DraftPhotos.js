@@ -14,8 +14,11 @@ import { useSheet } from '../../hooks/useSheet';
 import { colors, spacing } from '../../theme';
 import PhotoStrip from './PhotoStrip';
 
-/** Adds, shows and removes the photos of a draft, or with `lineItemId` those of one line. */
-const DraftPhotos = ({ quoteId, lineItemId }) => {
+/**
+ * Adds, shows and removes the photos of a draft, or with `lineItemId` those of
+ * one line. `onBeforeAdd` lets the caller store a new line before it gets a photo.
+ */
+const DraftPhotos = ({ quoteId, lineItemId, onBeforeAdd }) => {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -37,10 +40,16 @@ const DraftPhotos = ({ quoteId, lineItemId }) => {
           message: t('rules:too_many_photos', { max: MAX_PHOTO_COUNT }),
         });
 
+  const handleTake = () => {
+    onBeforeAdd?.();
+    navigation.navigate('TakePhoto', { quoteId, lineItemId });
+  };
+
   const handleChoose = async () => {
     try {
       const image = await pickImage();
       if (image) {
+        onBeforeAdd?.();
         await attachPhoto.mutateAsync(image);
       }
     } catch (error) {
@@ -82,8 +91,7 @@ const DraftPhotos = ({ quoteId, lineItemId }) => {
           {
             label: t('take_photo'),
             icon: 'camera-outline',
-            onPress: () =>
-              navigation.navigate('TakePhoto', { quoteId, lineItemId }),
+            onPress: handleTake,
           },
           {
             label: t('choose_from_gallery'),

@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../common/AppText';
 import FormScrollView from '../../common/FormScrollView';
+import HeroGradient from '../../common/HeroGradient';
 import IconButton from '../../common/IconButton';
 import Screen from '../../common/Screen';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { colors, radii, sizes, spacing } from '../../theme';
-import AuthBackdrop from './AuthBackdrop';
 import WheelShowcase from './WheelShowcase';
 
 /** The hero and the form scroll together; `footer` stays above the keyboard. */
@@ -18,8 +18,10 @@ const AuthLayout = ({ title, tagline, onBack, footer, children }) => {
   const paddingBottom = useBottomPadding();
 
   return (
-    <Screen statusBarStyle="light-content">
-      <AuthBackdrop />
+    <Screen statusBarStyle="light-content" style={styles.screen}>
+      <View style={styles.gradient}>
+        <HeroGradient />
+      </View>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { paddingTop: insets.top }]}
@@ -66,6 +68,9 @@ const AuthLayout = ({ title, tagline, onBack, footer, children }) => {
 };
 
 const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.surface },
+  // The form covers the rest, even at its shortest.
+  gradient: { position: 'absolute', width: '100%', height: '75%' },
   fill: { flex: 1 },
   brand: {
     minHeight: sizes.touchTarget + 2 * spacing.sm,

@@ -1,0 +1,26 @@
+import { describeAuthContract } from './authContract';
+import { startMemoryServer, startRealServer } from './contractServers';
+import { describeDeletionContract } from './deletionContract';
+import { describeEventsContract } from './eventsContract';
+import { describePhotosContract } from './photosContract';
+import { describeSyncContract } from './syncContract';
+
+describe.each([
+  ['the in-memory server', startMemoryServer],
+  ['the real server', startRealServer],
+])('%s', (serverName, startServer) => {
+  let server;
+  const getDevice = () => server.device;
+
+  beforeAll(async () => {
+    server = await startServer();
+  });
+
+  afterAll(() => server?.stop());
+
+  describeAuthContract(getDevice);
+  describePhotosContract(getDevice);
+  describeSyncContract(getDevice);
+  describeEventsContract(getDevice);
+  describeDeletionContract(getDevice);
+});
