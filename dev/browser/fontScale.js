@@ -1,5 +1,9 @@
+import { Dimensions } from 'react-native';
+
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 const PIXEL_LENGTH_PATTERN = /^[\d.]+px$/;
+const INLINE_TEXT_SELECTOR =
+  '[style*="font-size"]:not([style*="MaterialDesignIcons"])';
 
 const scaleDeclarations = ({ style }) =>
   SCALED_PROPERTIES.forEach(property => {
@@ -9,26 +13,33 @@ const scaleDeclarations = ({ style }) =>
     }
   });
 
+const listAppStyleRules = () =>
+  [...document.styleSheets]
+    .filter(sheet => !sheet.href)
+    .flatMap(sheet => [...sheet.cssRules]);
+
 /**
- * Simulates the system text size, which react-native-web ignores, by scaling
- * the sizes that StyleSheet.create declares. Icons set theirs inline and keep
- * it. `allowFontScaling` and `maxFontSizeMultiplier` have no effect here.
+ * Simulates the system text size, which react-native-web ignores. Icons keep
+ * their size. `allowFontScaling` and `maxFontSizeMultiplier` have no effect here.
  */
 export const applyFontScale = settings => {
-  const scaleStyleSheets = () => {
+  const scaleText = () => {
     const { fontScale } = settings.get();
     document.documentElement.style.setProperty('--font-scale', fontScale);
+    // react-native-web has no setter for this, and resets it to 1 on a resize.
+    Dimensions.get('window').fontScale = fontScale;
     if (fontScale !== 1) {
-      [...document.styleSheets]
-        .filter(sheet => !sheet.href)
-        .flatMap(sheet => [...sheet.cssRules])
+      listAppStyleRules().forEach(scaleDeclarations);
+      document
+        .querySelectorAll(INLINE_TEXT_SELECTOR)
         .forEach(scaleDeclarations);
     }
   };
 
-  settings.subscribe(scaleStyleSheets);
-  // A screen's module, and so its styles, loads when the screen first renders.
-  new MutationObserver(scaleStyleSheets).observe(document.body, {
+  scaleText();
+  settings.subscribe(scaleText);
+  Dimensions.addEventListener('change', scaleText);
+  new MutationObserver(scaleText).observe(document.body, {
     childList: true,
     subtree: true,
   });

@@ -45,9 +45,30 @@ const waitUntilHealthy = async (url, serverProcess) => {
   return false;
 };
 
+/** Resolves, once the server is healthy, a function that sends it a signal and waits for its exit. */
+const startProcess = async ({ url, args, processOptions }) => {
+  const serverProcess = spawn(PYTHON_PATH, args, processOptions);
+  const processClosed = once(serverProcess, 'close');
+  const outputChunks = [];
+  serverProcess.stdout.on('data', chunk => outputChunks.push(chunk));
+  serverProcess.stderr.on('data', chunk => outputChunks.push(chunk));
+
+  const stopProcess = async signal => {
+    serverProcess.kill(signal);
+    await processClosed;
+  };
+
+  if (!(await waitUntilHealthy(url, serverProcess))) {
+    await stopProcess('SIGKILL');
+    throw new Error(`The API server did not start:\n${outputChunks.join('')}`);
+  }
+  return stopProcess;
+};
+
 /**
  * Starts the real API on a free port, with its own database on the PostgreSQL
- * server of DATABASE_URL. `stop` deletes the database and both directories.
+ * server of DATABASE_URL. `kill` and `restart` keep the port and the data;
+ * `stop` deletes the database and both directories.
  */
 const startApiServer = async (extraEnvironment = {}) => {
   assertServerPackages();
@@ -58,6 +79,13 @@ const startApiServer = async (extraEnvironment = {}) => {
 
   const port = await getPort({ host: HOST });
   const url = `http://${HOST}:${port}`;
+  const args = [
+    '-m',
+    'dev',
+    `--host=${HOST}`,
+    `--port=${port}`,
+    `--mail-directory=${mailDirectory}`,
+  ];
   const processOptions = {
     cwd: SERVER_DIRECTORY,
     env: {
@@ -68,39 +96,20 @@ const startApiServer = async (extraEnvironment = {}) => {
       ...extraEnvironment,
     },
   };
-  const serverProcess = spawn(
-    PYTHON_PATH,
-    [
-      '-m',
-      'dev',
-      `--host=${HOST}`,
-      `--port=${port}`,
-      `--mail-directory=${mailDirectory}`,
-    ],
-    processOptions,
-  );
-  const processClosed = once(serverProcess, 'close');
-  const outputChunks = [];
-  serverProcess.stdout.on('data', chunk => outputChunks.push(chunk));
-  serverProcess.stderr.on('data', chunk => outputChunks.push(chunk));
-
-  const stopProcess = async () => {
-    serverProcess.kill();
-    await processClosed;
-    await fs.rm(directory, { recursive: true });
-  };
-
-  if (!(await waitUntilHealthy(url, serverProcess))) {
-    await stopProcess();
-    throw new Error(`The API server did not start:\n${outputChunks.join('')}`);
-  }
+  let stopProcess = await startProcess({ url, args, processOptions });
 
   return {
     url,
     mailDirectory,
     photoDirectory,
+    kill: () => stopProcess('SIGKILL'),
+    async restart() {
+      await stopProcess('SIGTERM');
+      stopProcess = await startProcess({ url, args, processOptions });
+    },
     async stop() {
-      await stopProcess();
+      await stopProcess('SIGTERM');
+      await fs.rm(directory, { recursive: true });
       await promisify(execFile)(
         PYTHON_PATH,
         ['-c', DROP_DATABASE_SCRIPT],
