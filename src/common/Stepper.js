@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../theme';
+import { colors, radii, sizes, spacing } from '../theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
 import Touchable from './Touchable';
@@ -60,6 +61,12 @@ const Stepper = ({
             style={styles.value}
           >
             {valueText}
+            <Icon
+              name="chevron-down"
+              size={14}
+              color={colors.primaryText}
+              style={styles.valueChevron}
+            />
           </Touchable>
         ) : (
           <View style={styles.value}>{valueText}</View>
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
   inlineLabel: { flex: 1 },
   inlineControls: { width: 148 },
+  valueChevron: { position: 'absolute', bottom: -2, alignSelf: 'center' },
   button: { borderRadius: radii.control },
   value: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

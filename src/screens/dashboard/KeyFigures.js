@@ -9,7 +9,12 @@ import { colors } from '../../theme';
 const MAX_HERO_CHARACTER_COUNT = 8;
 
 const Figure = ({ label, value, detail, variant, align, style }) => (
-  <View accessible style={style}>
+  <View
+    accessible
+    role="group"
+    aria-label={[label, value, detail].join(', ')}
+    style={style}
+  >
     <AppText variant="secondary" color={colors.onHeroSecondary} align={align}>
       {label}
     </AppText>

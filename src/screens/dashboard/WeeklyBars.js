@@ -11,7 +11,6 @@ import {
 } from './chartAxes';
 
 const PLOT_HEIGHT = 112;
-// BarChart always draws this much space above its top rule.
 const PLOT_TOP_INSET = 10;
 const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_RATIO = 0.66;
@@ -137,6 +136,7 @@ const styles = StyleSheet.create({
   },
   plot: {
     height: PLOT_TOP_INSET + PLOT_HEIGHT + spacing.xs,
+    paddingTop: PLOT_TOP_INSET,
     overflow: 'hidden',
   },
   dateAxis: { height: typography.tab.lineHeight, marginTop: spacing.xxs },

@@ -77,8 +77,6 @@ export default {
   share_again: 'Share again',
   call: 'Call',
   email: 'Email',
-  contact_failed_title: 'No app for that on this phone',
-  contact_failed_message: 'You can reach this customer at {{contact}}.',
   mark_sent: 'Mark as sent',
   marked_sent: 'Marked as sent',
   mark_accepted: 'Mark accepted',

@@ -1,0 +1,271 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildWheelLine } from '../../dev/seed/lineItemBuilders';
+import { STARTER_RATES } from '../../src/domain/rates';
+import { assignSameNumber, renderQuoteHistory } from '../support/quoteHistory';
+import { writeTestImage } from '../support/testImages';
+
+const ACTION_NAMES = [
+  'Edit',
+  'Preview',
+  'Mark as sent',
+  'Mark accepted',
+  'Revert to draft',
+  'Share again',
+  'Duplicate',
+  'Delete',
+];
+const CUSTOMER = { name: 'Harbor Auto Body', phone: '(555) 010-0142' };
+
+/** Opens the newest of `quotes`. */
+const openDetail = async (quotes, options) => {
+  const app = await renderQuoteHistory(quotes, options);
+  await app.press('Quotes', 'tab');
+  const [card] = await screen.findAllByRole('button', { name: /Q-0001/ });
+  await app.user.press(card);
+  await screen.findByRole('heading', { name: 'Quote Q-0001' });
+  return app;
+};
+
+const listActions = () =>
+  ACTION_NAMES.filter(name => screen.queryByRole('button', { name }));
+
+describe('content', () => {
+  it('shows the totals', async () => {
+    await openDetail([{ priceCents: 10000, adjustmentCents: -1000 }], {
+      shop: { taxRatePct: 8 },
+    });
+
+    expect(screen.getByText('$7.20')).toBeOnTheScreen();
+    expect(screen.getAllByText('$97.20')).toHaveLength(2);
+  });
+
+  it('dates the completed steps of the timeline', async () => {
+    await openDetail([{ status: 'sent', date: '2027-01-05' }]);
+
+    expect(screen.getByLabelText('Sent: Jan 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Accepted: Not yet')).toBeOnTheScreen();
+  });
+
+  it('shows the photos', async () => {
+    await openDetail([{}], {
+      afterSeed: async (
+        { photoService, quoteService },
+        [{ id }],
+        { files },
+      ) => {
+        const photo = await photoService.importPhoto(
+          await writeTestImage(files, { width: 64, height: 48, format: 'jpg' }),
+        );
+        await quoteService.updateDraft(id, quote => ({
+          ...quote,
+          photos: [{ ...photo, lineItemId: null }],
+        }));
+      },
+    });
+
+    expect(
+      await screen.findByRole('button', { name: /^Photo 1/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says what an incomplete draft lacks', async () => {
+    await openDetail([{ customerId: null }]);
+
+    expect(screen.getByText('Choose a customer first.')).toBeOnTheScreen();
+  });
+
+  it('gives the name that a renamed customer was sent', async () => {
+    await openDetail([{ status: 'sent', customer: CUSTOMER }], {
+      afterSeed: ({ customerService }, [{ customerId }]) =>
+        customerService.saveCustomer({
+          id: customerId,
+          name: 'Harbor Collision',
+        }),
+    });
+
+    expect(
+      screen.getByText('Sent under the name Harbor Auto Body'),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains a number that two quotes share', async () => {
+    await openDetail([{ status: 'sent' }, { status: 'sent' }], {
+      afterSeed: assignSameNumber,
+    });
+
+    expect(
+      screen.getByText(/Another quote went out as Q-0001/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('actions', () => {
+  it.each([
+    [
+      'an incomplete draft',
+      { customerId: null },
+      ['Edit', 'Duplicate', 'Delete'],
+    ],
+    [
+      'a complete draft',
+      {},
+      ['Edit', 'Preview', 'Mark as sent', 'Duplicate', 'Delete'],
+    ],
+    [
+      'a sent quote',
+      { status: 'sent' },
+      ['Mark accepted', 'Revert to draft', 'Share again', 'Duplicate'],
+    ],
+    ['an accepted quote', { status: 'accepted' }, ['Share again', 'Duplicate']],
+  ])('offers only what %s allows', async (_title, quote, expectedActions) => {
+    await openDetail([quote]);
+
+    expect(listActions()).toEqual(expectedActions);
+  });
+
+  it.each([
+    ['Edit', 'draft', 'Add wheels'],
+    ['Share again', 'sent', 'Share as PDF'],
+  ])(
+    'opens the screen behind %s',
+    async (actionName, status, expectedButtonName) => {
+      const { press } = await openDetail([{ status }]);
+
+      await press(actionName);
+
+      expect(
+        await screen.findByRole('button', { name: expectedButtonName }),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it('sets the validity date on Mark as sent', async () => {
+    const { press } = await openDetail([{}]);
+
+    await press('Mark as sent');
+
+    expect(await screen.findByText(/Valid until Feb 14/)).toBeOnTheScreen();
+  });
+
+  it('clears both dates on Revert to draft', async () => {
+    const { press } = await openDetail([{ status: 'sent' }]);
+
+    await press('Revert to draft');
+    await press('Revert');
+
+    expect(await screen.findByLabelText('Sent: Not yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/Valid until/)).not.toBeOnTheScreen();
+  });
+
+  it('reports a status change that could not be saved', async () => {
+    const { adapters, press } = await openDetail([{ status: 'sent' }]);
+    adapters.storageFaults.set({ failure: 'writes' });
+
+    await press('Mark accepted');
+
+    expect(await screen.findByText('That didn’t work')).toBeOnTheScreen();
+  });
+
+  it('says when a duplicate’s total differs', async () => {
+    const { press } = await openDetail(
+      [{ status: 'sent', lineItems: [buildWheelLine()] }],
+      {
+        afterSeed: ({ rateService }) =>
+          rateService.saveRates({ ...STARTER_RATES, marginPct: 50 }),
+      },
+    );
+
+    await press('Duplicate');
+
+    expect(
+      await screen.findByText(/at today’s rates: \$720.00, was \$480.00/),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to the list after deleting a draft', async () => {
+    const { press } = await openDetail([{}]);
+
+    await press('Delete');
+    await press('Delete draft');
+
+    expect(await screen.findByText('No quotes yet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Call', CUSTOMER, 'tel:5550100142'],
+    [
+      'Email',
+      { name: 'Dana', email: 'dana@example.com' },
+      'mailto:dana@example.com',
+    ],
+  ])(
+    'reaches the customer with %s',
+    async (actionName, customer, expectedUrl) => {
+      const { adapters, press } = await openDetail([
+        { status: 'sent', customer },
+      ]);
+
+      await press(actionName);
+
+      await waitFor(() =>
+        expect(adapters.linking.openedUrls).toEqual([expectedUrl]),
+      );
+    },
+  );
+});
+
+describe('Undo after Mark accepted', () => {
+  const acceptQuote = async () => {
+    const app = await openDetail([{ status: 'sent' }]);
+    await app.press('Mark accepted');
+    await screen.findByText('Undo (10)');
+    return app;
+  };
+
+  it('counts down', async () => {
+    const { advanceTime } = await acceptQuote();
+
+    await advanceTime(3000);
+
+    expect(screen.getByText('Undo (7)')).toBeOnTheScreen();
+  });
+
+  it('returns the quote to sent within 10 seconds', async () => {
+    const { advanceTime, press } = await acceptQuote();
+    await advanceTime(9000);
+
+    await press('Undo');
+
+    expect(await screen.findByLabelText('Accepted: Not yet')).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap', async () => {
+    const { advanceTime, press } = await acceptQuote();
+
+    await press('Undo');
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText(/^Accepted: 10:00/)).toBeOnTheScreen();
+  });
+
+  it('is gone after 10 seconds', async () => {
+    const { advanceTime } = await acceptQuote();
+
+    await advanceTime(10000);
+
+    expect(
+      screen.queryByRole('button', { name: 'Undo' }),
+    ).not.toBeOnTheScreen();
+  });
+
+  it('is refused when 10 seconds passed while timers were suspended', async () => {
+    const { adapters, advanceTime, press } = await acceptQuote();
+    await advanceTime(1000);
+    adapters.clock.advance(60000);
+
+    await press('Undo');
+
+    expect(await screen.findByText(/first 10 seconds/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,86 @@
+const {
+  seedLongContent,
+  seedTwoCurrencies,
+  seedTwoToneQuote,
+} = require('../seeds/quoteHistory');
+
+const waitForText =
+  text =>
+  ({ page }) =>
+    page.getByText(text).first().waitFor();
+
+const selectNinetyDays = page =>
+  page.getByRole('radio', { name: '90 days' }).click();
+
+const openFollowUps = async ({ page }) => {
+  await page.getByRole('button', { name: /^See all \d/ }).click();
+  await page.getByText(/with no answer yet/).waitFor();
+};
+
+module.exports = [
+  {
+    name: 'dashboard',
+    start: 'demo',
+    run: async ({ page }) => {
+      await selectNinetyDays(page);
+      await page.getByRole('radio', { name: /Week of Nov 2 / }).waitFor();
+    },
+  },
+  {
+    name: 'dashboard-week-selected',
+    start: 'demo',
+    run: ({ page }) =>
+      page.getByRole('radio', { name: /Week of Jan 11/ }).click(),
+    scrollTo: page => page.getByRole('heading', { name: 'Follow up' }),
+  },
+  { name: 'dashboard-empty', run: waitForText('No quotes yet') },
+  {
+    name: 'dashboard-empty-period',
+    seed: seedTwoToneQuote,
+    seedArgument: { status: 'accepted', date: '2026-09-01' },
+    run: waitForText('Nothing quoted this month'),
+  },
+  {
+    name: 'dashboard-offline',
+    seed: seedTwoToneQuote,
+    seedArgument: { status: 'draft' },
+    run: async ({ page, phone }) => {
+      await phone.set({ isOnline: false });
+      await page.getByText(/You’re offline/).waitFor();
+    },
+  },
+  {
+    name: 'dashboard-two-currencies',
+    seed: seedTwoCurrencies,
+    run: waitForText(/Also in USD/),
+  },
+  {
+    name: 'dashboard-long-content',
+    seed: seedLongContent,
+    run: waitForText('Value accepted'),
+  },
+  {
+    name: 'dashboard-error',
+    seed: seedTwoToneQuote,
+    seedArgument: { status: 'sent' },
+    run: async ({ page, phone }) => {
+      await page.getByText('Value accepted').waitFor();
+      await phone.set({ storageFailure: 'all' });
+      await selectNinetyDays(page);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  { name: 'follow-ups', start: 'demo', run: openFollowUps },
+  {
+    name: 'follow-ups-empty',
+    seed: seedTwoToneQuote,
+    seedArgument: { status: 'sent', date: '2027-01-10' },
+    run: async ({ page }) => {
+      await openFollowUps({ page });
+      await page.getByRole('button', { name: /Q-0001/ }).click();
+      await page.getByRole('button', { name: 'Mark accepted' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await page.getByRole('button', { name: 'Back to Dashboard' }).waitFor();
+    },
+  },
+];
