@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../../common/AppText';
+import Touchable from '../../../../common/Touchable';
+import ColorDot from '../../../../components/ColorDot';
+import { useIsNarrowLayout } from '../../../../hooks/useIsNarrowLayout';
+import { colors, radii, spacing } from '../../../../theme';
+
+const FOUR_COLUMN_MIN_WIDTH = 280;
+
+const useColumnCount = () => {
+  const isNarrow = useIsNarrowLayout();
+  const isVeryNarrow = useIsNarrowLayout(FOUR_COLUMN_MIN_WIDTH);
+  if (isVeryNarrow) {
+    return 3;
+  }
+  return isNarrow ? 4 : 5;
+};
+
+const SwatchGrid = ({ label, swatches, selectedName, onSelect }) => {
+  const width = `${100 / useColumnCount()}%`;
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {swatches.map(swatch => {
+        const isSelected = swatch.name === selectedName;
+        return (
+          <Touchable
+            key={swatch.name}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(swatch)}
+            style={[styles.cell, { width }]}
+          >
+            <View style={[styles.ring, isSelected && styles.selectedRing]}>
+              <ColorDot hex={swatch.hex} size={40} />
+            </View>
+            <AppText
+              variant={isSelected ? 'chip' : 'caption'}
+              color={colors.text}
+              align="center"
+              numberOfLines={2}
+              style={styles.name}
+            >
+              {swatch.name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: {
+    alignItems: 'center',
+    padding: spacing.xxs,
+    marginBottom: spacing.xs,
+  },
+  ring: {
+    padding: spacing.xxs,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderRadius: radii.pill,
+  },
+  selectedRing: { borderColor: colors.primary },
+  name: { alignSelf: 'stretch' },
+});
+
+export default SwatchGrid;

@@ -1,0 +1,120 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from '../../../../context/DialogProvider';
+import {
+  formatFormValue,
+  formatFormValues,
+  parseFormInputs,
+} from '../../../../domain/validation/autosaveForm';
+
+/**
+ * A form that calls `onSave(values)` at every change. `definition` is an AutosaveForm.
+ * Invalid text never stores the valid prefix that was typed on the way to it.
+ * Valid fields follow a change of `storedValues`, such as one made on another phone.
+ */
+export const useAutosaveForm = ({
+  definition,
+  storedValues = {},
+  initialValues = storedValues,
+  onSave,
+}) => {
+  const { t } = useTranslation('editor');
+  const dialog = useDialog();
+  const { control, formState, getValues, setFocus, setValue, trigger } =
+    useForm({
+      mode: 'onChange',
+      defaultValues: formatFormValues(definition, initialValues),
+      resolver: joiResolver(definition.schema),
+    });
+  // The valid values as of the last blur, which replace invalid text.
+  const committedValuesRef = useRef(initialValues);
+  const previousStoredValuesRef = useRef(storedValues);
+  const [invalidName] = Object.keys(formState.errors);
+
+  const parseInputs = () => parseFormInputs(definition, getValues());
+
+  const saveInputs = (invalidValues = definition.clearedValues) =>
+    onSave({
+      ...committedValuesRef.current,
+      ...invalidValues,
+      ...parseInputs().validValues,
+    });
+
+  const commitInputs = () => {
+    committedValuesRef.current = {
+      ...committedValuesRef.current,
+      ...parseInputs().validValues,
+    };
+  };
+
+  useEffect(() => {
+    const changedEntries = Object.entries(storedValues).filter(
+      ([name, value]) => value !== previousStoredValuesRef.current[name],
+    );
+    previousStoredValuesRef.current = storedValues;
+    for (const [name, value] of changedEntries) {
+      const { validValues } = parseInputs();
+      if (name in validValues && validValues[name] !== value) {
+        setValue(name, formatFormValue(definition, name, value));
+        commitInputs();
+      }
+    }
+  });
+
+  const getFieldProps = name => ({
+    control,
+    name,
+    onChangeText: () => saveInputs(),
+    onBlur: commitInputs,
+    formatOnBlur: () => {
+      const { validValues } = parseInputs();
+      return name in validValues
+        ? formatFormValue(definition, name, validValues[name])
+        : null;
+    },
+  });
+
+  /** Sets and saves `inputs` for a control that is not a text field. */
+  const setInputs = inputs => {
+    Object.entries(inputs).forEach(([name, input]) => setValue(name, input));
+    commitInputs();
+    saveInputs();
+    trigger();
+  };
+
+  /** Resolves true when every field is valid or the user discards the invalid text. */
+  const confirmLeave = async () => {
+    if (!invalidName) {
+      return true;
+    }
+    const isDiscarded = await dialog.confirm({
+      title: t('invalid_text_title'),
+      message: t('invalid_text_message', {
+        reason: formState.errors[invalidName].message,
+      }),
+      confirmLabel: t('common:unsaved_discard'),
+      cancelLabel: t('common:unsaved_keep'),
+      icon: 'pencil-off-outline',
+      destructive: true,
+    });
+    if (isDiscarded) {
+      saveInputs(committedValuesRef.current);
+    } else {
+      setFocus(invalidName);
+    }
+    return isDiscarded;
+  };
+
+  return {
+    control,
+    hasInvalidText: Boolean(invalidName),
+    getInput: getValues,
+    getFieldProps,
+    setFocus,
+    setInputs,
+    confirmLeave,
+  };
+};

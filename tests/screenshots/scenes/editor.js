@@ -1,0 +1,118 @@
+const {
+  chooseLineOption,
+  fillFields,
+  press,
+  startQuote,
+} = require('../../support/browser/editorDriver');
+const {
+  openDraft,
+  seedCounter,
+  seedFullQuote,
+  seedLongValues,
+  seedOutdatedDraft,
+} = require('../editorSeeds');
+
+const buildScene = (open, name, seed, run, options) => ({
+  name: `editor-${name}`,
+  seed,
+  run: async ({ page, phone }) => {
+    await open(page);
+    await run?.(page, phone);
+  },
+  ...options,
+});
+const buildDraftScene = (...args) => buildScene(openDraft, ...args);
+const buildNewQuoteScene = (...args) => buildScene(startQuote, ...args);
+
+const failNextSave = async (page, phone) => {
+  await phone.set({ storageFailure: 'writes' });
+  await press(page, 'Tax exempt');
+  await page.getByText('Not saved').waitFor();
+};
+
+module.exports = [
+  buildDraftScene('quote', seedCounter),
+  buildNewQuoteScene('new', seedCounter),
+  buildNewQuoteScene('first-quote'),
+  buildDraftScene('long-values', seedLongValues),
+  buildDraftScene('long-values-terms', seedLongValues, undefined, {
+    scrollTo: page => page.getByRole('switch', { name: 'Tax exempt' }),
+  }),
+  buildDraftScene('100-lines', seedFullQuote),
+  buildDraftScene('add-item', seedFullQuote, page => press(page, 'Add item')),
+  buildDraftScene('outdated-rates', seedOutdatedDraft),
+  buildDraftScene('options', seedCounter, page => press(page, 'Quote options')),
+  buildDraftScene('line-options', seedCounter, page =>
+    press(page, 'Options for Valve cover'),
+  ),
+  buildDraftScene('negative-total', seedCounter, async page => {
+    await chooseLineOption(page, '4 × 18" wheels', 'Remove item');
+    await press(page, /^Valve cover/);
+    await fillFields(page, { Width: '' });
+    await press(page, 'Done');
+  }),
+  buildDraftScene('save-failed', seedCounter, failNextSave),
+  buildDraftScene('leave-unsaved', seedCounter, async (page, phone) => {
+    await failNextSave(page, phone);
+    await press(page, 'Back');
+  }),
+  {
+    name: 'editor-load-failed',
+    run: async ({ page, phone }) => {
+      await page.getByText('No quotes yet').waitFor();
+      await phone.set({ storageFailure: 'all' });
+      await startQuote(page);
+    },
+  },
+  {
+    name: 'editor-loading',
+    run: async ({ page, phone }) => {
+      await page.getByText('No quotes yet').waitFor();
+      await phone.set({ storageDelayMs: 600000 });
+      await startQuote(page);
+    },
+  },
+
+  buildDraftScene('customers', seedCounter, page =>
+    press(page, /^Change customer/),
+  ),
+  buildNewQuoteScene('customers-empty', undefined, page =>
+    press(page, 'Choose a customer'),
+  ),
+  buildNewQuoteScene('customers-no-results', seedCounter, async page => {
+    await press(page, 'Choose a customer');
+    await page.getByRole('searchbox').fill('Westgate');
+  }),
+  buildNewQuoteScene('customer-match', seedCounter, async page => {
+    await press(page, 'New customer');
+    await fillFields(page, { Name: 'Harbor', Phone: '555 010 0142' });
+    await page.getByText('Use this customer').waitFor();
+  }),
+  buildNewQuoteScene('customer-errors', undefined, async page => {
+    await press(page, 'New customer');
+    await fillFields(page, { Email: 'harbor@' });
+    await press(page, 'Save customer');
+  }),
+
+  buildNewQuoteScene('price-list', seedCounter, page =>
+    press(page, 'Price list'),
+  ),
+  buildNewQuoteScene('price-list-empty', undefined, page =>
+    press(page, 'Price list'),
+  ),
+
+  buildDraftScene('adjustment', seedLongValues, page =>
+    press(page, /^Surcharge/),
+  ),
+  buildDraftScene('adjustment-error', seedCounter, async page => {
+    await press(page, /^Discount/);
+    await fillFields(page, { Amount: '5000' });
+  }),
+  buildDraftScene('deposit', seedCounter, async page => {
+    await press(page, 'Deposit');
+    await press(page, '50%', 'radio');
+  }),
+  buildDraftScene('note', seedLongValues, page =>
+    press(page, /^Note to the customer/),
+  ),
+];
