@@ -7,8 +7,8 @@ from typing import Any
 import orjson
 from aiosmtplib import SMTPException
 from arq import Retry, Worker, cron, func
-from sqlalchemy.exc import OperationalError
 
+from app.core.database import DATABASE_OUTAGE_ERRORS
 from app.core.logs import configure_logging
 from app.core.mail import SmtpMailer
 from app.core.resources import open_resources
@@ -27,7 +27,7 @@ MAX_MAIL_ATTEMPT_COUNT = 10
 async def run_reset_mail_job(ctx: dict[str, Any], email: str) -> None:
     try:
         await send_reset_mail(ctx["resources"], email)
-    except (SMTPException, OSError, OperationalError) as error:
+    except (SMTPException, OSError, *DATABASE_OUTAGE_ERRORS) as error:
         logger.warning("Reset mail attempt %d failed: %s", ctx["job_try"], error)
         raise Retry(defer=2 ** ctx["job_try"]) from error
 

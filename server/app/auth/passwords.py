@@ -3,10 +3,13 @@ import os
 import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 
-from passlib.hash import bcrypt_sha256
+from passlib.context import CryptContext
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 1024
+
+# bcrypt over an HMAC-SHA256 digest, because plain bcrypt reads only the first 72 bytes.
+crypt_context = CryptContext(schemes=["bcrypt_sha256"])
 
 # A separate, bounded pool: a burst of logins leaves CPU and threads for other requests.
 hashing_executor = ThreadPoolExecutor(
@@ -29,8 +32,7 @@ def normalize_password(password: str) -> str:
 
 
 async def hash_password(password: str, rounds: int) -> str:
-    """Hash with bcrypt over SHA-256, because plain bcrypt reads only the first 72 bytes."""
-    hasher = bcrypt_sha256.using(rounds=rounds)
+    hasher = crypt_context.copy(bcrypt_sha256__rounds=rounds)
     return await asyncio.get_running_loop().run_in_executor(
         hashing_executor, hasher.hash, normalize_password(password)
     )
@@ -38,5 +40,5 @@ async def hash_password(password: str, rounds: int) -> str:
 
 async def verify_password(password: str, password_hash: str) -> bool:
     return await asyncio.get_running_loop().run_in_executor(
-        hashing_executor, bcrypt_sha256.verify, normalize_password(password), password_hash
+        hashing_executor, crypt_context.verify, normalize_password(password), password_hash
     )

@@ -45,7 +45,7 @@ class User(ApiModel):
     email: str
 
 
-class Session(ApiModel):
+class SessionResponse(ApiModel):
     access_token: str
     refresh_token: str
     user: User

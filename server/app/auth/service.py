@@ -5,13 +5,13 @@ from sqlmodel import select
 
 from app.accounts.models import Account
 from app.auth.passwords import hash_password, verify_password
-from app.auth.schemas import Session
+from app.auth.schemas import SessionResponse
 from app.auth.sessions import create_session
 from app.core.errors import EmailTakenError, InvalidCredentialsError
 from app.core.resources import Resources
 
 
-async def register_account(resources: Resources, email: str, password: str) -> Session:
+async def register_account(resources: Resources, email: str, password: str) -> SessionResponse:
     password_hash = await hash_password(password, resources.settings.bcrypt_rounds)
     account = Account(email=email, password_hash=password_hash)
     async with resources.begin_transaction() as db:
@@ -23,10 +23,10 @@ async def register_account(resources: Resources, email: str, password: str) -> S
         return create_session(db, resources.settings, account)
 
 
-async def log_in(resources: Resources, email: str, password: str) -> Session:
+async def log_in(resources: Resources, email: str, password: str) -> SessionResponse:
     # Two transactions, so that no connection is held while bcrypt runs.
     async with resources.begin_transaction() as db:
-        account = await db.scalar(select(Account).where(Account.email == email))
+        account = (await db.exec(select(Account).where(Account.email == email))).first()
 
     if account is None:
         # Takes as long as a verification, so the response time does not reveal unknown emails.

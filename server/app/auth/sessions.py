@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.accounts.access import deny_access, lock_account
 from app.accounts.models import Account
 from app.auth.models import AuthSession
-from app.auth.schemas import Session, User
+from app.auth.schemas import SessionResponse, User
 from app.auth.tokens import TokenClaims, TokenType, decode_token, encode_token
 from app.core.errors import InvalidTokenError
 from app.core.resources import Resources
@@ -23,7 +23,9 @@ def calculate_session_expiry(settings: Settings) -> datetime:
     return datetime.now(UTC) + timedelta(days=settings.refresh_token_ttl_days)
 
 
-def issue_tokens(settings: Settings, account: Account, auth_session: AuthSession) -> Session:
+def issue_tokens(
+    settings: Settings, account: Account, auth_session: AuthSession
+) -> SessionResponse:
     def sign_token(token_type: TokenType, expires_at: datetime) -> str:
         claims = TokenClaims(
             token_type=token_type,
@@ -35,27 +37,33 @@ def issue_tokens(settings: Settings, account: Account, auth_session: AuthSession
         return encode_token(claims, settings.secret_key)
 
     access_expires_at = datetime.now(UTC) + timedelta(seconds=settings.access_token_ttl_seconds)
-    return Session(
+    return SessionResponse(
         access_token=sign_token("access", access_expires_at),
         refresh_token=sign_token("refresh", auth_session.expires_at),
         user=User(id=account.id, email=account.email),
     )
 
 
-def create_session(db: AsyncSession, settings: Settings, account: Account) -> Session:
+def create_session(db: AsyncSession, settings: Settings, account: Account) -> SessionResponse:
     auth_session = AuthSession(account_id=account.id, expires_at=calculate_session_expiry(settings))
     db.add(auth_session)
     return issue_tokens(settings, account, auth_session)
 
 
+async def is_session_active(resources: Resources, session_id: UUID) -> bool:
+    statement = "SELECT 1 FROM auth_sessions WHERE id = %(id)s"
+    return await resources.execute_statement(statement, {"id": session_id}) == 1
+
+
 async def verify_access(resources: Resources, claims: TokenClaims) -> None:
     """Raise unless `claims` come from an unexpired access token of an unrevoked session."""
+    if claims.is_usable_as("access") and await is_session_active(resources, claims.session_id):
+        return
     async with resources.begin_transaction() as db:
-        if not claims.is_usable_as("access") or not await db.get(AuthSession, claims.session_id):
-            await deny_access(db, claims.account_id)
+        await deny_access(db, claims.account_id)
 
 
-async def refresh_session(resources: Resources, refresh_token: str) -> Session:
+async def refresh_session(resources: Resources, refresh_token: str) -> SessionResponse:
     """Exchange a refresh token for its successor.
 
     The previous token stays valid until its successor is used, so a refresh whose response was

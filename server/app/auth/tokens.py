@@ -1,4 +1,5 @@
 import time
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -29,11 +30,17 @@ class TokenClaims(BaseModel):
         return self.token_type == token_type and self.remaining_seconds > 0
 
 
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, secret_key: SecretStr) -> str:
     payload = claims.model_dump(mode="json", by_alias=True)
-    return jwt.encode(payload, secret_key.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret_key), SIGNING_ALGORITHM)
 
 
+# A phone sends the same token with every request, and the result depends only on the arguments.
+@lru_cache(maxsize=1024)
 def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
     """Verify the signature only: an expired token must still identify a deleted account.
 
@@ -42,7 +49,7 @@ def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            load_signing_key(secret_key),
             algorithms=[SIGNING_ALGORITHM],
             options={"verify_exp": False},
         )

@@ -8,10 +8,10 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
+from app.core.database import DATABASE_OUTAGE_ERRORS
 from app.core.errors import (
     ApiError,
     InternalError,
@@ -76,11 +76,16 @@ def add_error_handlers(app: FastAPI) -> None:
         body = {"code": code, "message": "The request was not understood."}
         return JSONResponse(body, error.status_code, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(ClientDisconnect)
+    async def handle_interrupted_upload(request: Request, _error: Exception) -> JSONResponse:
+        return await handle_framework_error(request, HTTPException(HTTPStatus.BAD_REQUEST))
+
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("PostgreSQL is unavailable: %s", error)
         return build_error_response(ServiceUnavailableError())
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)
 
     # Starlette re-raises the exception after this handler, and uvicorn logs its traceback.
     @app.exception_handler(Exception)

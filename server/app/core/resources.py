@@ -1,11 +1,13 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from typing import LiteralString
 
+from psycopg_pool import AsyncConnectionPool
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.database import create_database_engine
+from app.core.database import create_autocommit_pool, create_database_engine
 from app.core.mail import Mailer
 from app.core.settings import Settings
 from app.photos.storage import PhotoStorage
@@ -17,6 +19,7 @@ class Resources:
 
     settings: Settings
     engine: AsyncEngine
+    autocommit_pool: AsyncConnectionPool
     mailer: Mailer
     photo_storage: PhotoStorage
 
@@ -26,6 +29,16 @@ class Resources:
         async with AsyncSession(self.engine, expire_on_commit=False) as db, db.begin():
             yield db
 
+    async def execute_statement(
+        self, statement: LiteralString, parameters: Mapping[str, object] | None = None
+    ) -> int:
+        """Run one statement directly on the driver, and return its row count.
+
+        Only for the hottest queries: it takes about a quarter of SQLAlchemy's CPU time.
+        """
+        async with self.autocommit_pool.connection() as connection:
+            return (await connection.execute(statement, parameters)).rowcount
+
 
 @asynccontextmanager
 async def open_resources(
@@ -34,6 +47,7 @@ async def open_resources(
     await photo_storage.create_directories()
     engine = create_database_engine(settings)
     try:
-        yield Resources(settings, engine, mailer, photo_storage)
+        async with create_autocommit_pool(settings) as autocommit_pool:
+            yield Resources(settings, engine, autocommit_pool, mailer, photo_storage)
     finally:
         await engine.dispose()

@@ -35,7 +35,7 @@ class Settings(DatabaseSettings):
     public_url: HttpUrl
     photo_directory: Path
 
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 6
     bcrypt_rounds: int = Field(default=12, ge=4, le=16)
 
     access_token_ttl_seconds: PositiveInt = 15 * 60

@@ -4,11 +4,10 @@ from enum import IntEnum
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from app.auth.sessions import verify_access
 from app.auth.tokens import decode_token
+from app.core.database import DATABASE_OUTAGE_ERRORS
 from app.core.dependencies import ResourcesDep
 from app.core.errors import AccountDeletedError, InvalidTokenError
 from app.core.resources import Resources
@@ -37,7 +36,7 @@ async def stream_events(websocket: WebSocket, resources: ResourcesDep) -> None:
             close_code = CloseCode.INVALID_TOKEN
         except AccountDeletedError:
             close_code = CloseCode.ACCOUNT_DELETED
-        except (TimeoutError, OperationalError, PoolTimeoutError):
+        except (TimeoutError, *DATABASE_OUTAGE_ERRORS):
             close_code = CloseCode.TRY_AGAIN_LATER
         await websocket.close(close_code)
 

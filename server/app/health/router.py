@@ -1,7 +1,6 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlmodel import select
 
 from app.core.dependencies import ResourcesDep
 from app.core.schemas import ApiModel, describe_errors
@@ -16,6 +15,5 @@ class Health(ApiModel):
 @router.get("/health", responses=describe_errors(503))
 async def get_health(resources: ResourcesDep) -> Health:
     """Succeeds when this process can query PostgreSQL."""
-    async with resources.begin_transaction() as db:
-        await db.exec(select(1))
+    await resources.execute_statement("SELECT 1")
     return Health(status="ok")

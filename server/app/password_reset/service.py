@@ -45,7 +45,9 @@ async def send_reset_mail(resources: Resources, email: str) -> None:
     token = secrets.token_urlsafe(TOKEN_BYTES)
     expires_at = datetime.now(UTC) + timedelta(minutes=settings.reset_token_ttl_minutes)
     async with resources.begin_transaction() as db:
-        account = await db.scalar(select(Account).where(Account.email == email).with_for_update())
+        account = (
+            await db.exec(select(Account).where(Account.email == email).with_for_update())
+        ).first()
         if account is None:
             return
         db.add(
@@ -70,7 +72,7 @@ def select_account_by_token(token: str) -> SelectOfScalar[Account]:
 async def find_email_by_token(resources: Resources, token: str) -> str | None:
     """Look the token up without consuming it, because mail scanners open links."""
     async with resources.begin_transaction() as db:
-        account = await db.scalar(select_account_by_token(token))
+        account = (await db.exec(select_account_by_token(token))).first()
     return account.email if account else None
 
 
@@ -78,7 +80,9 @@ async def reset_password(resources: Resources, token: str, password: str) -> boo
     """Set the password and revoke all sessions and reset links. False if `token` is invalid."""
     password_hash = await hash_password(password, resources.settings.bcrypt_rounds)
     async with resources.begin_transaction() as db:
-        account = await db.scalar(select_account_by_token(token).with_for_update(of=Account))
+        account = (
+            await db.exec(select_account_by_token(token).with_for_update(of=Account))
+        ).first()
         # A concurrent request may have consumed the token while this one waited for the lock.
         if account is None or not await db.get(PasswordResetToken, hash_token(token)):
             return False

@@ -8,17 +8,17 @@ from PIL import Image
 from app.core.errors import ImageTooLargeError, InvalidImageError
 
 MAX_PIXEL_COUNT = 50_000_000
-JPEG_END_MARKER = b"\xff\xd9"
 
 
 @dataclass(frozen=True)
 class ImageFormat:
     media_type: str
     extension: str
+    end_marker: bytes
 
 
-JPEG = ImageFormat("image/jpeg", "jpg")
-PNG = ImageFormat("image/png", "png")
+JPEG = ImageFormat("image/jpeg", "jpg", end_marker=b"\xff\xd9")
+PNG = ImageFormat("image/png", "png", end_marker=b"IEND\xae\x42\x60\x82")
 
 
 def validate_image(content: bytes) -> ImageFormat:
@@ -37,9 +37,8 @@ def validate_image(content: bytes) -> ImageFormat:
 
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise ImageTooLargeError
-    if image.format == "PNG":
-        return PNG
+    image_format = PNG if image.format == "PNG" else JPEG
     # The header is excluded because an EXIF thumbnail has its own end marker.
-    if content.rfind(JPEG_END_MARKER, header_end_offset) == -1:
+    if content.rfind(image_format.end_marker, header_end_offset) == -1:
         raise InvalidImageError
-    return JPEG
+    return image_format

@@ -1,6 +1,9 @@
 from typing import Annotated
 
-from fastapi import Form, Path, Response, status
+from fastapi import Path, Request, Response, status
+from fastapi.datastructures import FormData
+from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
 
 from app.auth.dependencies import AccountIdDep, create_authenticated_router
 from app.core.dependencies import ResourcesDep
@@ -8,10 +11,15 @@ from app.core.schemas import describe_errors
 from app.core.units import KIB
 from app.photos import service
 from app.photos.images import JPEG, PNG
-from app.photos.schemas import ClientId, PhotoUpload, PhotoUploadResponse
+from app.photos.schemas import ClientId, PhotoResponse, PhotoUpload
 
 MULTIPART_OVERHEAD_BYTES = 4 * KIB
 MAX_UPLOAD_REQUEST_BYTES = service.MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
+MAX_FORM_FIELD_COUNT = 10
+UPLOAD_REQUEST_BODY = {
+    "required": True,
+    "content": {"multipart/form-data": {"schema": PhotoUpload.model_json_schema()}},
+}
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 PhotoIdPath = Annotated[ClientId, Path(alias="id")]
@@ -19,16 +27,27 @@ PhotoIdPath = Annotated[ClientId, Path(alias="id")]
 router = create_authenticated_router(prefix="/photos", tag="photos")
 
 
-@router.post("", responses=describe_errors(400, 413, 422))
+def validate_upload(form: FormData) -> PhotoUpload:
+    try:
+        return PhotoUpload.model_validate({name: value for name, value in form.items() if value})
+    except ValidationError as error:
+        field_errors = [{**details, "loc": ("body", *details["loc"])} for details in error.errors()]
+        raise RequestValidationError(field_errors) from error
+
+
+# The route parses its own form: a Form parameter is slower, and accepts 1,000 files a request.
+@router.post(
+    "", responses=describe_errors(400, 413, 422), openapi_extra={"requestBody": UPLOAD_REQUEST_BODY}
+)
 async def upload_photo(
-    upload: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
-    account_id: AccountIdDep,
-    resources: ResourcesDep,
-) -> PhotoUploadResponse:
+    request: Request, account_id: AccountIdDep, resources: ResourcesDep
+) -> PhotoResponse:
     """Store a JPEG or PNG file. A repeated `photoId` replaces the stored file."""
-    content = await upload.file.read()
+    async with request.form(max_files=1, max_fields=MAX_FORM_FIELD_COUNT) as form:
+        upload = validate_upload(form)
+        content = await upload.file.read()
     await service.save_photo(resources, account_id, upload.photo_id, upload.quote_id, content)
-    return PhotoUploadResponse(remote_path=f"/photos/{upload.photo_id}")
+    return PhotoResponse(remote_path=f"/photos/{upload.photo_id}")
 
 
 @router.get(

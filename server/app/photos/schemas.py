@@ -14,5 +14,5 @@ class PhotoUpload(ApiModel):
     file: UploadFile
 
 
-class PhotoUploadResponse(ApiModel):
+class PhotoResponse(ApiModel):
     remote_path: str

@@ -1,6 +1,7 @@
-import asyncio
 import logging
 from uuid import UUID
+
+from psycopg.errors import UniqueViolation
 
 from app.accounts.access import lock_account
 from app.core.errors import (
@@ -13,13 +14,29 @@ from app.core.errors import (
 from app.core.resources import Resources
 from app.core.units import MIB
 from app.photos.deletions import record_deletion, run_deletion
-from app.photos.images import validate_image
 from app.photos.models import Photo
-from app.photos.storage import generate_storage_path, get_account_path
+from app.photos.storage import StoredFile, get_account_path
 
 logger = logging.getLogger(__name__)
 
 MAX_PHOTO_BYTES = 10 * MIB
+
+INSERT_WITHIN_QUOTA = """
+    WITH charged_account AS (
+        UPDATE accounts SET photo_bytes = photo_bytes + %(size_bytes)s
+        WHERE id = %(account_id)s AND photo_bytes + %(size_bytes)s <= %(quota_bytes)s
+        RETURNING id
+    )
+    INSERT INTO photos (account_id, id, quote_id, storage_path, media_type, size_bytes)
+    SELECT id, %(id)s, %(quote_id)s, %(storage_path)s, %(media_type)s, %(size_bytes)s
+    FROM charged_account
+"""
+
+
+class PhotoColumns(StoredFile):
+    account_id: UUID
+    id: str
+    quote_id: str | None
 
 
 async def save_photo(
@@ -28,25 +45,30 @@ async def save_photo(
     """Store the file, then the row, so that a row never refers to a missing file."""
     if len(content) > MAX_PHOTO_BYTES:
         raise PayloadTooLargeError
-    image_format = await asyncio.to_thread(validate_image, content)
-    photo = Photo(
-        account_id=account_id,
-        id=photo_id,
-        quote_id=quote_id,
-        storage_path=generate_storage_path(account_id, image_format.extension),
-        media_type=image_format.media_type,
-        size_bytes=len(content),
-    )
-    await resources.photo_storage.write_file(photo.storage_path, content)
+    stored_file = await resources.photo_storage.write_image(account_id, content)
+    columns = PhotoColumns(account_id=account_id, id=photo_id, quote_id=quote_id, **stored_file)
     try:
-        await upsert_photo(resources, photo)
+        if not await insert_new_photo(resources, columns):
+            await upsert_photo(resources, Photo(**columns))
     except AccountDeletedError:
         # The write may have recreated the directory of an account deleted during the upload.
         await resources.photo_storage.delete_path(get_account_path(account_id))
         raise
     except ApiError:
-        await resources.photo_storage.delete_path(photo.storage_path)
+        await resources.photo_storage.delete_path(stored_file["storage_path"])
         raise
+
+
+async def insert_new_photo(resources: Resources, columns: PhotoColumns) -> bool:
+    """The common case in one statement, so the account is not locked across round trips.
+
+    Returns False and changes nothing if the id exists, the quota is full or the account is gone.
+    """
+    parameters = {**columns, "quota_bytes": resources.settings.photo_quota_bytes}
+    try:
+        return await resources.execute_statement(INSERT_WITHIN_QUOTA, parameters) == 1
+    except UniqueViolation:
+        return False
 
 
 async def upsert_photo(resources: Resources, photo: Photo) -> None:

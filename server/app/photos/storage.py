@@ -7,12 +7,21 @@ import time
 from contextlib import suppress
 from datetime import timedelta
 from pathlib import Path
+from typing import TypedDict
 from uuid import UUID, uuid4
 
 import aiofiles
 import aiofiles.os
 
+from app.photos.images import validate_image
+
 TEMPORARY_DIRECTORY_NAME = ".incoming"
+
+
+class StoredFile(TypedDict):
+    storage_path: str
+    media_type: str
+    size_bytes: int
 
 
 def get_account_path(account_id: UUID) -> str:
@@ -44,10 +53,10 @@ class PhotoStorage:
         async with aiofiles.open(self._root_directory / storage_path, "rb") as file:
             return await file.read()
 
-    async def write_file(self, storage_path: str, content: bytes) -> None:
-        """Write atomically and durably: `storage_path` never holds a partial file."""
+    async def write_image(self, account_id: UUID, content: bytes) -> StoredFile:
+        """Validate `content`, then write it atomically and durably under a new name."""
         # One thread dispatch for the whole sequence; aiofiles would make one per system call.
-        await asyncio.to_thread(self._write_file, self._root_directory / storage_path, content)
+        return await asyncio.to_thread(self._write_image, account_id, content)
 
     async def delete_path(self, storage_path: str) -> None:
         """Remove a file or a directory tree. A missing path is not an error."""
@@ -57,6 +66,14 @@ class PhotoStorage:
         """Remove the partial files that a killed process left behind."""
         await asyncio.to_thread(self._delete_temporary_files, min_age)
 
+    def _write_image(self, account_id: UUID, content: bytes) -> StoredFile:
+        image_format = validate_image(content)
+        storage_path = generate_storage_path(account_id, image_format.extension)
+        self._write_file(self._root_directory / storage_path, content)
+        return StoredFile(
+            storage_path=storage_path, media_type=image_format.media_type, size_bytes=len(content)
+        )
+
     def _write_file(self, path: Path, content: bytes) -> None:
         temporary_path = self._temporary_directory / path.name
         try:
@@ -64,7 +81,9 @@ class PhotoStorage:
                 file.write(content)
                 file.flush()
                 os.fsync(file.fileno())
-            path.parent.mkdir(exist_ok=True)
+            if not path.parent.exists():
+                path.parent.mkdir(exist_ok=True)
+                sync_directory(self._root_directory)
             temporary_path.replace(path)
         except OSError:
             temporary_path.unlink(missing_ok=True)

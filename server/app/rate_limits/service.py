@@ -47,7 +47,7 @@ async def enforce_limit(resources: Resources, key: str, max_attempt_count: int) 
         .returning(RateLimitCounter)
     )
     async with resources.begin_transaction() as db:
-        counter = (await db.scalars(statement)).one()
+        counter = (await db.exec(statement)).scalar_one()
     if counter.attempt_count > max_attempt_count:
         raise RateLimitedError(math.ceil((counter.expires_at - now).total_seconds()))
 

@@ -3,7 +3,7 @@ from app.core.units import KIB, MIB
 MAX_PUSH_CHANGE_COUNT = 200
 MAX_PUSH_REQUEST_BYTES = 8 * MIB
 MAX_RECORD_BYTES = 512 * KIB
-# Charged to the quota for each row, so that the number of empty records is bounded too.
+# Added to each record's size, so that the quota also bounds the number of empty records.
 RECORD_OVERHEAD_BYTES = 256
 
 DEFAULT_PAGE_RECORD_COUNT = 500

@@ -28,6 +28,7 @@ Kind = Annotated[str, Field(max_length=64, pattern=r"^[a-z][a-z0-9_-]*$")]
 # PostgreSQL text cannot hold NUL.
 OpaqueId = Annotated[str, Field(min_length=1, max_length=64, pattern=r"^[^\x00]*$")]
 Revision = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
+PushStatus = Literal["applied", "conflict"]
 
 
 class Change(ApiModel):
@@ -60,7 +61,7 @@ class Record(ApiModel):
 class PushResult(ApiModel):
     kind: str
     id: str
-    status: Literal["applied", "conflict"]
+    status: PushStatus
     revision: int
     record: Record | None = Field(description="The stored record for a conflict, otherwise null.")
 

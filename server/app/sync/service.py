@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 import orjson
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,7 +15,7 @@ from app.events.schemas import RecordsChangedEvent
 from app.events.service import publish_event
 from app.sync.limits import MAX_PAGE_BYTES, MAX_RECORD_BYTES, RECORD_OVERHEAD_BYTES
 from app.sync.models import StoredRecord
-from app.sync.schemas import Change, PullResponse, PushResult, Record
+from app.sync.schemas import Change, PullResponse, PushResult, PushStatus, Record
 
 RecordsByKey = dict[tuple[str, str], StoredRecord]
 
@@ -28,6 +29,16 @@ def build_record(stored: StoredRecord) -> Record:
         schema_version=stored.schema_version,
         deleted=stored.deleted,
         data=orjson.Fragment(stored.data_json),
+    )
+
+
+def build_result(stored: StoredRecord, status: PushStatus) -> PushResult:
+    return PushResult(
+        kind=stored.kind,
+        id=stored.id,
+        status=status,
+        revision=stored.revision,
+        record=build_record(stored) if status == "conflict" else None,
     )
 
 
@@ -45,15 +56,16 @@ async def push_changes(
         account = await lock_account(db, account_id)
         initial_revision = account.latest_revision
         # An account that is already over its quota can still shrink.
-        max_record_bytes = max(account.record_bytes, resources.settings.record_quota_bytes)
+        max_total_bytes = max(account.record_bytes, resources.settings.record_quota_bytes)
 
         records = await load_changed_records(db, account_id, changes)
         results = [apply_change(account, records, change) for change in changes]
-        if account.record_bytes > max_record_bytes:
+        if account.record_bytes > max_total_bytes:
             raise QuotaExceededError
 
-        db.add_all(records.values())
-        if account.latest_revision > initial_revision:
+        new_records = [record for record in records.values() if record.revision > initial_revision]
+        if new_records:
+            await upsert_records(db, new_records)
             event = RecordsChangedEvent(revision=account.latest_revision)
             await publish_event(db, account_id, event)
     return results
@@ -74,36 +86,36 @@ def apply_change(account: Account, records: RecordsByKey, change: Change) -> Pus
     """Update `account` and `records` with `change`, unless it is a repeat or a conflict."""
     key = (change.kind, change.id)
     stored = records.get(key)
-    is_conflict = False
+    if stored and stored.change_id == change.change_id:
+        return build_result(stored, "applied")
+    if stored and stored.revision != change.base_revision:
+        return build_result(stored, "conflict")
 
-    if stored is None:
-        stored = StoredRecord(account_id=account.id, kind=change.kind, id=change.id, size_bytes=0)
-        records[key] = stored
-        account.record_bytes += RECORD_OVERHEAD_BYTES
-        write_revision(account, stored, change)
-    elif stored.change_id != change.change_id:
-        is_conflict = stored.revision != change.base_revision
-        if not is_conflict:
-            write_revision(account, stored, change)
-
-    return PushResult(
+    size_bytes = len(change.data) + RECORD_OVERHEAD_BYTES
+    account.record_bytes += size_bytes - (stored.size_bytes if stored else 0)
+    account.latest_revision += 1
+    records[key] = StoredRecord(
+        account_id=account.id,
         kind=change.kind,
         id=change.id,
-        status="conflict" if is_conflict else "applied",
-        revision=stored.revision,
-        record=build_record(stored) if is_conflict else None,
+        revision=account.latest_revision,
+        change_id=change.change_id,
+        schema_version=change.schema_version,
+        deleted=change.deleted,
+        data_json=change.data.decode(),
+        size_bytes=size_bytes,
     )
+    return build_result(records[key], "applied")
 
 
-def write_revision(account: Account, stored: StoredRecord, change: Change) -> None:
-    account.latest_revision += 1
-    account.record_bytes += len(change.data) - stored.size_bytes
-    stored.revision = account.latest_revision
-    stored.change_id = change.change_id
-    stored.schema_version = change.schema_version
-    stored.deleted = change.deleted
-    stored.data_json = change.data.decode()
-    stored.size_bytes = len(change.data)
+async def upsert_records(db: AsyncSession, records: Sequence[StoredRecord]) -> None:
+    statement = insert(StoredRecord)
+    await db.exec(
+        statement.on_conflict_do_update(
+            index_elements=["account_id", "kind", "id"], set_=dict(statement.excluded)
+        ),
+        params=[record.model_dump() for record in records],
+    )
 
 
 async def pull_records(

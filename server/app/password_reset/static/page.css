@@ -1,8 +1,22 @@
 @font-face {
   font-family: Manrope;
-  font-weight: 200 800;
+  font-weight: 500;
   font-display: swap;
-  src: url('manrope-latin.woff2') format('woff2');
+  src: url('Manrope-Medium.woff2') format('woff2');
+}
+
+@font-face {
+  font-family: Manrope;
+  font-weight: 700;
+  font-display: swap;
+  src: url('Manrope-Bold.woff2') format('woff2');
+}
+
+@font-face {
+  font-family: Manrope;
+  font-weight: 800;
+  font-display: swap;
+  src: url('Manrope-ExtraBold.woff2') format('woff2');
 }
 
 :root {

@@ -11,7 +11,7 @@
   </head>
   <body>
     <header>
-      <p class="brand"><img src="static/logo.svg" alt="" width="40" height="40" />Coatbook</p>
+      <p class="brand"><img src="static/logo.svg" alt="" width="48" height="48" />Coatbook</p>
     </header>
     <main>
       {% block icon %}{% endblock %}
