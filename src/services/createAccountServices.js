@@ -10,6 +10,7 @@ import { createPriceListService } from './priceListService';
 import { createQuoteService } from './quoteService';
 import { createQuoteStatusService } from './quoteStatusService';
 import { createRateService } from './rateService';
+import { createShareService } from './shareService';
 import { createShopService } from './shopService';
 import { createSyncService } from './sync/syncService';
 
@@ -46,6 +47,12 @@ export const createAccountServices = async ({ adapters, api, account }) => {
     dashboardService: createDashboardService(context),
     priceListService: createPriceListService(context),
     colorService: createColorService(context),
+    shareService: createShareService({
+      ...context,
+      photoService,
+      quoteService,
+      quoteStatusService,
+    }),
     quoteService,
     quoteStatusService,
     draftService,

@@ -1,1 +1,3 @@
-export default {};
+import QuotePreviewScreen from './QuotePreviewScreen';
+
+export default { QuotePreview: QuotePreviewScreen };

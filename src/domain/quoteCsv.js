@@ -1,0 +1,48 @@
+import Papa from 'papaparse';
+
+import { t } from '../i18n';
+import { formatDecimal } from './decimal';
+import { summarizeLineItems } from './lineItemText';
+import { formatAmountInput } from './money';
+import { formatQuoteNumber } from './quoteNumber';
+
+// Without the byte order mark, Excel reads UTF-8 as a legacy encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+// Text that a spreadsheet would evaluate. A negative amount is a number and stays one.
+const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;
+
+const buildRow = (quote, locale) => {
+  const formatCents = cents => formatAmountInput(cents, quote.currency, locale);
+  return {
+    number: formatQuoteNumber(quote.number),
+    status: t(`document:csv_status_${quote.status}`),
+    customer: quote.customerName,
+    items: summarizeLineItems(quote, locale),
+    created: quote.createdOn,
+    sent: quote.sentOn,
+    valid_until: quote.validUntil,
+    currency: quote.currency,
+    subtotal: formatCents(quote.subtotalCents),
+    adjustment: formatCents(
+      quote.totalCents - quote.taxCents - quote.subtotalCents,
+    ),
+    tax: formatCents(quote.taxCents),
+    total: formatCents(quote.totalCents),
+  };
+};
+
+/** `quotes` are one or more list rows. Where decimals take a comma, spreadsheets expect semicolons. */
+export const buildQuotesCsv = (quotes, locale) => {
+  const rows = quotes.map(quote => buildRow(quote, locale));
+  const fields = Object.keys(rows[0]).map(column =>
+    t(`document:csv_${column}`),
+  );
+  const delimiter = formatDecimal(0.5, locale).includes(',') ? ';' : ',';
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse(
+      { fields, data: rows.map(Object.values) },
+      { delimiter, escapeFormulae: FORMULA_PATTERN },
+    )
+  );
+};
