@@ -10,14 +10,24 @@ import Row from '../../common/Row';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors, spacing } from '../../theme';
 
-const TotalRow = ({ label, value, variant = 'title' }) => (
-  <Row accessible wrap style={styles.totalRow}>
-    <AppText color={colors.textSecondary}>{label}</AppText>
-    <AppText variant={variant} tabular>
-      {value}
-    </AppText>
-  </Row>
-);
+const TotalRow = ({ label, value, variant = 'title' }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={t('labeled_value', { label, value })}
+      wrap
+      style={styles.totalRow}
+    >
+      <AppText color={colors.textSecondary}>{label}</AppText>
+      <AppText variant={variant} tabular>
+        {value}
+      </AppText>
+    </Row>
+  );
+};
 
 const AcceptedTotals = ({ totals }) => {
   const { t } = useTranslation('customers');

@@ -1,0 +1,89 @@
+// Each seed runs in the page, so it cannot refer to anything outside its own body.
+
+/**
+ * Makes the app's first pull return `recordCount` records. When `remainingCount` is positive,
+ * later pulls never respond, or fail with `laterStatus`. `isNewPhone` makes that pull a restore.
+ */
+const seedIncomingRecords = async (
+  { services, adapters: { transport } },
+  {
+    isNewPhone,
+    recordCount = 0,
+    remainingCount = 0,
+    schemaVersion = 1,
+    laterStatus,
+  },
+) => {
+  await services.syncService.syncNow();
+  services.syncService.stop();
+  if (isNewPhone) {
+    await services.database.write(sql =>
+      sql.execute('DELETE FROM device_settings'),
+    );
+  }
+  if (recordCount === 0) {
+    return;
+  }
+  const cursor = 1000;
+  const records = Array.from({ length: recordCount }, (_, index) => ({
+    kind: 'quote',
+    id: `quote-${index}`,
+    revision: cursor - index,
+    changeId: `change-${index}`,
+    schemaVersion,
+    data: {},
+  }));
+  const hasMore = remainingCount > 0;
+  const page = {
+    records,
+    cursor,
+    hasMore,
+    remainingCount,
+    latestRevision: cursor,
+  };
+  const { httpAdapter } = transport;
+  transport.httpAdapter = async config => {
+    if (config.url !== '/sync/pull') {
+      return httpAdapter(config);
+    }
+    if (config.params.cursor < cursor) {
+      return { status: 200, data: page, config };
+    }
+    if (!hasMore) {
+      return { status: 200, data: { ...page, records: [] }, config };
+    }
+    if (laterStatus) {
+      (await window.previewReady).settings.set({ serverStatus: laterStatus });
+      return httpAdapter(config);
+    }
+    return new Promise(() => {});
+  };
+};
+
+const seedQuotaError = ({ adapters: { transport } }) => {
+  const { httpAdapter } = transport;
+  transport.httpAdapter = config =>
+    httpAdapter(config).catch(error => {
+      error.response.data = { code: 'quota_exceeded' };
+      throw error;
+    });
+};
+
+const seedSyncNotices = async ({ services, seedQuote }) => {
+  const notices = [
+    { status: 'sent', kind: 'conflict_copy', sourceNumber: 1 },
+    { status: 'draft', kind: 'conflict_copy', sourceNumber: 1 },
+    { status: 'draft', kind: 'renumbered', sourceNumber: 2 },
+  ];
+  for (const { status, kind, sourceNumber } of notices) {
+    const { id } = await seedQuote(services, { status });
+    await services.database.write(sql =>
+      sql.execute(
+        'INSERT INTO sync_notices (quote_id, kind, source_number) VALUES (?, ?, ?)',
+        [id, kind, sourceNumber],
+      ),
+    );
+  }
+};
+
+module.exports = { seedIncomingRecords, seedQuotaError, seedSyncNotices };
