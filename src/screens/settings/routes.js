@@ -1,3 +1,4 @@
+import BrandingScreen from './branding/BrandingScreen';
 import PriceListItemScreen from './priceList/PriceListItemScreen';
 import PriceListScreen from './priceList/PriceListScreen';
 import RateHistoryScreen from './rates/RateHistoryScreen';
@@ -10,4 +11,5 @@ export default {
   RateHistory: RateHistoryScreen,
   PriceList: PriceListScreen,
   PriceListItem: PriceListItemScreen,
+  Branding: BrandingScreen,
 };
