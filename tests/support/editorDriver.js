@@ -1,4 +1,10 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { createEditorFlows } from './editorFlows';
@@ -23,7 +29,8 @@ const getControls = user => ({
   },
   async type(label, text) {
     const field = await screen.findByLabelText(label);
-    await user.clear(field);
+    // user.clear would blur the field, which replacing its text on a phone does not.
+    fireEvent.changeText(field, '');
     await user.type(field, text);
   },
   async waitUntilSheetCloses() {
@@ -40,7 +47,7 @@ export const {
   startQuote,
   createCustomer,
   chooseColor,
-  chooseDiameter,
+  createColor,
   chooseLineOption,
   fillWheels,
   addWheels,

@@ -38,6 +38,15 @@ const createEditorFlows = getControls => {
     await closeSheetWith(actor, colorName, 'radio');
   };
 
+  /** Gives a wheel a typed main color, drawn with the swatch `swatchName`. */
+  const createColor = async (actor, colorName, swatchName) => {
+    await press(actor, /^Main color:/);
+    await fillFields(actor, { 'Search colors': colorName });
+    await press(actor, `Use “${colorName}”`);
+    await press(actor, swatchName, 'radio');
+    await closeSheetWith(actor, 'Use this color');
+  };
+
   const chooseDiameter = async (actor, diameterIn) => {
     await press(actor, /^Diameter:/);
     const sizes = Number.isInteger(diameterIn) ? 'Whole inches' : 'Half inches';
@@ -163,7 +172,7 @@ const createEditorFlows = getControls => {
     startQuote: actor => press(actor, 'New quote'),
     createCustomer,
     chooseColor,
-    chooseDiameter,
+    createColor,
     chooseLineOption,
     fillWheels,
     addWheels,

@@ -9,7 +9,10 @@ const getControls = page => {
     press: (name, role) => pressWithin(page, name, role),
     pressInSheet: (name, role) => pressWithin(sheet.last(), name, role),
     type: (name, text) =>
-      page.getByRole('textbox', { name, exact: true }).fill(text),
+      page
+        .getByRole('textbox', { name, exact: true })
+        .or(page.getByRole('searchbox', { name, exact: true }))
+        .fill(text),
     waitUntilSheetCloses: () => sheet.first().waitFor({ state: 'detached' }),
   };
 };

@@ -6,6 +6,7 @@ import Icon from '../../../../common/Icon';
 import IconTile from '../../../../common/IconTile';
 import ListRow from '../../../../common/ListRow';
 import ColorDot from '../../../../components/ColorDot';
+import SwatchGrid from '../../../../components/SwatchGrid';
 import {
   groupColorChoices,
   searchColorChoices,
@@ -14,7 +15,6 @@ import { findColorByName } from '../../../../domain/colors';
 import { colors } from '../../../../theme';
 import { SHEET_LIST_PROPS, sheetListStyles } from '../shared/sheetList';
 import SheetSectionTitle from '../shared/SheetSectionTitle';
-import SwatchGrid from './SwatchGrid';
 
 const SWATCH_SIZE = 36;
 
@@ -29,6 +29,7 @@ const SwatchSection = ({ title, swatches, ...gridProps }) =>
 const CustomColorRow = ({ title, subtitle, onPress }) => (
   <ListRow
     aria-label={title}
+    accessibilityHint={subtitle}
     title={title}
     subtitle={subtitle}
     leading={<IconTile icon="plus" size={SWATCH_SIZE} />}

@@ -6,8 +6,8 @@ import Button from '../../../../common/Button';
 import FormTextField from '../../../../common/FormTextField';
 import Notice from '../../../../common/Notice';
 import ColorDot from '../../../../components/ColorDot';
+import SwatchGrid from '../../../../components/SwatchGrid';
 import { COMMON_POWDERS, RAL_CLASSIC_COLORS } from '../../../../domain/colors';
-import SwatchGrid from './SwatchGrid';
 
 const ALL_SWATCHES = [...COMMON_POWDERS, ...RAL_CLASSIC_COLORS];
 

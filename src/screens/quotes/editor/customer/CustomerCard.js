@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../common/AppText';
 import Avatar from '../../../../common/Avatar';
 import Card from '../../../../common/Card';
 import Chip from '../../../../common/Chip';
 import ListRow from '../../../../common/ListRow';
-import Row from '../../../../common/Row';
 import { joinDetails } from '../../../../domain/lineItemText';
 import {
   useCustomer,
@@ -29,7 +28,7 @@ const CustomerChoices = ({ onSelect, onOpenPicker, onCreate }) => {
         subtitle={t('choose_customer_hint')}
         onPress={onOpenPicker}
       />
-      <Row wrap gap={0} style={styles.shortcuts}>
+      <View style={styles.shortcuts}>
         {recentCustomers.slice(0, SHORTCUT_COUNT).map(customer => (
           <Chip
             key={customer.id}
@@ -38,7 +37,7 @@ const CustomerChoices = ({ onSelect, onOpenPicker, onCreate }) => {
           />
         ))}
         <Chip icon="plus" label={t('new_customer')} onPress={onCreate} />
-      </Row>
+      </View>
     </>
   );
 };
@@ -59,6 +58,7 @@ const SelectedCustomer = ({ customerId, isQuoteCounted, onPress }) => {
   return (
     <ListRow
       aria-label={t('change_customer', { name })}
+      accessibilityHint={details ?? undefined}
       icon={customer ? undefined : 'account-outline'}
       leading={<Avatar name={name} />}
       title={name}
@@ -91,6 +91,8 @@ const CustomerCard = ({ quote, customerId, ...choiceProps }) => (
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg },
   shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     columnGap: spacing.sm,
     marginTop: -spacing.xs,
     paddingBottom: spacing.sm,

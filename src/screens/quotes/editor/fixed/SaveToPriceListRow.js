@@ -62,6 +62,7 @@ const SaveToPriceListRow = ({ lineItem, currency, hasInvalidText }) => {
   return (
     <ListRow
       aria-label={t('update_price_list')}
+      accessibilityHint={listedPriceText}
       icon="playlist-edit"
       title={t('update_price_list')}
       subtitle={listedPriceText}

@@ -55,7 +55,7 @@ const LineItemRow = ({
       style={[styles.segment, isFirst && styles.first, isLast && styles.last]}
     >
       {!isFirst && <Divider style={styles.divider} />}
-      <Row gap={0} align="flex-start">
+      <View>
         <Touchable
           aria-label={joinDetails([
             title,
@@ -107,7 +107,7 @@ const LineItemRow = ({
           onPress={() => onOpenOptions(lineItem)}
           style={styles.options}
         />
-      </Row>
+      </View>
     </View>
   );
 };
@@ -130,13 +130,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
   text: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingRight: spacing.xl,
+  },
   title: { flexGrow: 1, flexBasis: 96 },
   badge: { marginTop: spacing.xs },
-  options: { marginLeft: -spacing.sm },
+  options: { position: 'absolute', top: 0, right: 0 },
 });
 
 export default memo(LineItemRow);

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../common/AppText';
 import Row from '../../../../common/Row';
-import { colors, spacing } from '../../../../theme';
+import { colors } from '../../../../theme';
 
 /** A live total under `caption`, beside the main action. The action wraps below a long total. */
 const TotalActionRow = ({ label, caption, total, isInvalid, children }) => {
   const { t } = useTranslation();
 
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap>
       <View style={styles.total}>
         {caption}
         <View
@@ -34,7 +34,6 @@ const TotalActionRow = ({ label, caption, total, isInvalid, children }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.md },
   total: { flexGrow: 1, flexShrink: 1, minWidth: 128 },
   // The caption's touch target overhangs the amount.
   amount: { pointerEvents: 'none' },

@@ -64,22 +64,26 @@ export const useAutosaveForm = ({
     }
   });
 
+  /** The parsed value as text, or the input as typed when it is invalid. */
+  const formatInput = name => {
+    const { validValues } = parseInputs();
+    return name in validValues
+      ? formatFormValue(definition, name, validValues[name])
+      : getValues(name);
+  };
+
   const getFieldProps = name => ({
     control,
     name,
     onChangeText: () => saveInputs(),
     onBlur: commitInputs,
-    formatOnBlur: () => {
-      const { validValues } = parseInputs();
-      return name in validValues
-        ? formatFormValue(definition, name, validValues[name])
-        : null;
-    },
+    formatOnBlur: () => formatInput(name),
   });
 
   /** Sets and saves `inputs` for a control that is not a text field. */
   const setInputs = inputs => {
     Object.entries(inputs).forEach(([name, input]) => setValue(name, input));
+    Object.keys(inputs).forEach(name => setValue(name, formatInput(name)));
     commitInputs();
     saveInputs();
     trigger();

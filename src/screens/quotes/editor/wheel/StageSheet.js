@@ -47,6 +47,7 @@ const StageSheet = ({ sheet, line: { lineItem, updateLineItem } }) => {
       <View role="radiogroup" aria-label={title}>
         {STAGES.map(stage => {
           const label = t(labelKey, { count: stage });
+          const hint = t(`${hintKey}_${stage}`);
           const isSelected = stage === selectedStage;
           return (
             <ListRow
@@ -54,8 +55,9 @@ const StageSheet = ({ sheet, line: { lineItem, updateLineItem } }) => {
               role="radio"
               aria-label={label}
               aria-checked={isSelected}
+              accessibilityHint={hint}
               title={label}
-              subtitle={t(`${hintKey}_${stage}`)}
+              subtitle={hint}
               trailing={
                 <Icon
                   name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../../common/AppText';
-import Touchable from '../../../../common/Touchable';
-import ColorDot from '../../../../components/ColorDot';
-import { useIsNarrowLayout } from '../../../../hooks/useIsNarrowLayout';
-import { colors, radii, spacing } from '../../../../theme';
+import AppText from '../common/AppText';
+import Touchable from '../common/Touchable';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { colors, radii, spacing } from '../theme';
+import ColorDot from './ColorDot';
 
 const FOUR_COLUMN_MIN_WIDTH = 280;
 
@@ -39,7 +39,7 @@ const SwatchGrid = ({ label, swatches, selectedName, onSelect }) => {
               variant={isSelected ? 'chip' : 'caption'}
               color={colors.text}
               align="center"
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.name}
             >
               {swatch.name}
@@ -55,8 +55,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
     alignItems: 'center',
-    padding: spacing.xxs,
-    marginBottom: spacing.xs,
+    padding: spacing.xs,
   },
   ring: {
     padding: spacing.xxs,
