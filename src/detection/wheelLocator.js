@@ -1,0 +1,75 @@
+import { fitEllipse, getEllipseArea, toPolygon } from './ellipse';
+import { CELL_COUNT, splitOutput } from './modelFormat';
+import { buildModelInput } from './modelInput';
+import { subsampleMap, traceShapes } from './probabilityMaps';
+import {
+  computeIntersectionOverUnion,
+  getCropRegion,
+  getOverviewRegion,
+  getVisibleBounds,
+  isWithinBounds,
+  toPhotoPoint,
+} from './regions';
+
+const ELLIPSE_STRIDE = 3;
+const MIN_DISC_AREA = 0.003 * CELL_COUNT;
+const MIN_INLIER_RATIO = 0.6;
+const MIN_VISIBLE_FRACTION = 0.4;
+const MAX_CROP_COUNT = 3;
+const SETTLED_CROP_OVERLAP = 0.88;
+
+/**
+ * Finds the largest area where `getProbability` is high. Returns its contour as
+ * `points` and, if that is elliptical, its `ellipse`.
+ */
+export const findLargestDisc = (getProbability, visibleBounds) => {
+  const [shape] = traceShapes(subsampleMap(getProbability, ELLIPSE_STRIDE));
+  if (!shape || shape.area < MIN_DISC_AREA) {
+    return null;
+  }
+  // Where the frame cuts the wheel, the contour follows the frame.
+  const fit = fitEllipse(
+    shape.points.filter(point =>
+      isWithinBounds(point, visibleBounds, ELLIPSE_STRIDE),
+    ),
+  );
+  const isElliptical =
+    fit !== null &&
+    fit.inlierRatio >= MIN_INLIER_RATIO &&
+    shape.area >= MIN_VISIBLE_FRACTION * getEllipseArea(fit.ellipse);
+  return { points: shape.points, ellipse: isElliptical ? fit.ellipse : null };
+};
+
+const runPass = async (segmentationModel, photo, region) => {
+  const output = await segmentationModel.run(buildModelInput(photo, region));
+  // A runtime may reuse its output buffer for the next pass.
+  const maps = splitOutput(output.slice());
+  const visibleBounds = getVisibleBounds(photo, region);
+  const disc = findLargestDisc(index => maps.disc[index], visibleBounds);
+  return { region, visibleBounds, maps, disc };
+};
+
+const getNextRegion = ({ disc, region }) => {
+  const points = disc.ellipse ? toPolygon(disc.ellipse) : disc.points;
+  return getCropRegion(points.map(point => toPhotoPoint(point, region)));
+};
+
+/**
+ * Runs the model on the whole photo, then on crops around the largest wheel
+ * until the crop settles. Returns the first and last pass, or null if there is
+ * no elliptical wheel.
+ */
+export const locateWheel = async (segmentationModel, photo) => {
+  const overviewRegion = getOverviewRegion(photo);
+  const overview = await runPass(segmentationModel, photo, overviewRegion);
+  let crop = overview;
+  for (let count = 0; count < MAX_CROP_COUNT && crop.disc; count++) {
+    const region = getNextRegion(crop);
+    const overlap = computeIntersectionOverUnion(region, crop.region);
+    if (overlap >= SETTLED_CROP_OVERLAP) {
+      break;
+    }
+    crop = await runPass(segmentationModel, photo, region);
+  }
+  return crop.disc?.ellipse ? { overview, crop } : null;
+};
