@@ -1,0 +1,1 @@
+"""Trains the wheel section segmentation model on procedural renders."""

@@ -1,0 +1,1 @@
+"""Procedural 3D renderer of labelled wheel and non-wheel scenes."""
