@@ -1,11 +1,13 @@
 import { colors } from '../theme';
 
 // Blocks that must not split carry both break properties, because iOS prints with older WebKit rules.
+// Ligatures are off because PDF viewers cannot search or copy them.
 export const QUOTE_CSS = `
 * { box-sizing: border-box; margin: 0; }
 body {
   font: 500 12.5px/1.5 Manrope, sans-serif; color: ${colors.textSecondary};
   overflow-wrap: anywhere; word-break: break-word; -webkit-text-size-adjust: 100%;
+  font-variant-ligatures: none;
 }
 b { font-weight: 700; color: ${colors.text}; }
 .line, .totals, .photo-row, .note { page-break-inside: avoid; break-inside: avoid; }
