@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../common/AppText';
@@ -11,11 +16,15 @@ import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { colors, radii, sizes, spacing } from '../../theme';
 import WheelShowcase from './WheelShowcase';
 
+// A shorter window has room for the tagline or the wheels, not both.
+const MIN_HEIGHT_FOR_TAGLINE = 640;
+
 /** The hero and the form scroll together; `footer` stays above the keyboard. */
 const AuthLayout = ({ title, tagline, onBack, footer, children }) => {
   const { t } = useTranslation('account');
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const { height } = useWindowDimensions();
 
   return (
     <Screen statusBarStyle="light-content" style={styles.screen}>
@@ -34,7 +43,7 @@ const AuthLayout = ({ title, tagline, onBack, footer, children }) => {
             >
               {t('app_name')}
             </AppText>
-            {tagline ? (
+            {tagline && height >= MIN_HEIGHT_FOR_TAGLINE ? (
               <AppText
                 color={colors.onHeroSecondary}
                 align="center"

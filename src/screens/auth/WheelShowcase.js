@@ -7,7 +7,8 @@ import { colors, radii, spacing } from '../../theme';
 const MIN_WHEEL_SIZE = 64;
 const MAX_WHEEL_SIZE = 216;
 const SIDE_WHEEL_SCALE = 0.62;
-const RING_GAP = spacing.sm;
+const RING_WIDTH = spacing.sm;
+const BOTTOM_MARGIN = spacing.lg;
 
 const buildTwoToneWheel = (colorHex, lipColorHex) => ({
   colorHex,
@@ -24,7 +25,10 @@ const RIGHT_WHEEL = buildTwoToneWheel('#2F6FD0', '#D9DBDE');
 /** Fills the height that the form leaves, and disappears when the keyboard takes it. */
 const WheelShowcase = () => {
   const [height, setHeight] = useState(0);
-  const size = Math.min(Math.floor(height) - 4 * RING_GAP, MAX_WHEEL_SIZE);
+  const size = Math.min(
+    Math.floor(height) - 2 * RING_WIDTH - BOTTOM_MARGIN,
+    MAX_WHEEL_SIZE,
+  );
   const sideSize = Math.round(size * SIDE_WHEEL_SCALE);
 
   return (
@@ -52,9 +56,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
+    paddingBottom: BOTTOM_MARGIN,
   },
   ring: {
-    padding: RING_GAP,
+    padding: RING_WIDTH,
     borderRadius: radii.pill,
     backgroundColor: colors.onDarkFill,
   },

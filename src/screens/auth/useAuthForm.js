@@ -1,5 +1,6 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -17,6 +18,18 @@ export const useAuthForm = ({ schema, defaultValues, sendRequest }) => {
   const form = useForm({ resolver: joiResolver(schema), defaultValues });
   const request = useMutation({ mutationFn: values => sendRequest(values) });
   const fieldNames = Object.keys(defaultValues);
+  const { subscribe } = form;
+  const { isError, reset: resetRequest } = request;
+
+  // Typing dismisses the failure, whose notice would take the room left above the keyboard.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => isError && type === 'change' && resetRequest(),
+      }),
+    [subscribe, isError, resetRequest],
+  );
 
   const submitValues = async values => {
     Keyboard.dismiss();
@@ -31,7 +44,7 @@ export const useAuthForm = ({ schema, defaultValues, sendRequest }) => {
 
   // The return key submits too, so the button's own guard is not enough.
   const submitOnce = usePressGuard(
-    form.handleSubmit(submitValues, request.reset),
+    form.handleSubmit(submitValues, resetRequest),
   );
   const hasFieldErrors = listFieldErrors(request.error, fieldNames).length > 0;
 

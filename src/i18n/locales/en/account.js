@@ -26,10 +26,11 @@ export default {
   has_account_prompt: 'Have an account?',
   storage_title: 'What’s stored on our server',
   storage_message:
-    'Your email, your password in scrambled form, your photos and logo, and a backup of your shop, rates, customers and quotes. You can turn the backup off in the next step, or delete everything in Settings.',
+    'Your sign-in, your photos and, unless you turn it off, a backup of your shop, rates, customers and quotes.',
 
   reset_title: 'Reset your password',
-  reset_message: 'We’ll email you a link to choose a new one.',
+  reset_message:
+    'Enter the email you sign in with, and we’ll send a link to choose a new password.',
   reset_send: 'Send reset link',
   reset_sent_title: 'Check your email',
   reset_sent_message:
