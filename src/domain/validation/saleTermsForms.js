@@ -48,9 +48,6 @@ export const createAdjustmentForm = options =>
     note: createTextField({ optional: true }),
   });
 
-export const hasAdjustment = quote =>
-  Boolean(quote.adjustmentPct ?? quote.adjustmentCents);
-
 export const getAdjustmentChoices = ({ adjustmentPct, adjustmentCents }) => ({
   direction: (adjustmentPct ?? adjustmentCents) > 0 ? 'surcharge' : 'discount',
   mode: adjustmentPct === null ? 'amount' : 'percent',
@@ -73,20 +70,10 @@ export const applyAdjustmentValues = (quote, values) => {
   };
 };
 
-export const removeAdjustment = quote => ({
-  ...quote,
-  adjustmentCents: 0,
-  adjustmentPct: null,
-  adjustmentNote: '',
-});
-
 export const createDepositForm = options =>
   createAmountOrPercentForm(options, {
     percent: createPercentUpTo(DEPOSIT_PCT_RANGE.max, options.locale),
   });
-
-export const hasDeposit = quote =>
-  Boolean(quote.depositPct ?? quote.depositCents);
 
 export const getDepositChoices = quote => ({
   mode: quote.depositPct === null && hasDeposit(quote) ? 'amount' : 'percent',
@@ -101,12 +88,6 @@ export const applyDepositValues = (quote, values) => {
   const { amountCents, percent } = selectModeValue(values);
   return { ...quote, depositCents: amountCents, depositPct: percent };
 };
-
-export const removeDeposit = quote => ({
-  ...quote,
-  depositCents: null,
-  depositPct: null,
-});
 
 export const NOTE_FORM = {
   schema: Joi.object({

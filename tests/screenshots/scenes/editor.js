@@ -30,6 +30,32 @@ const failNextSave = async (page, phone) => {
   await page.getByText('Not saved').waitFor();
 };
 
+/** Runs `change({services}, quoteId)` in the page on a second connection, and syncs it to the app. */
+const changeOnSecondPhone = async (page, credentials, change) => {
+  const session = await page.evaluateHandle(async login => {
+    const preview = await window.previewReady;
+    return preview.openSeedSession({ start: 'newAccount', credentials: login });
+  }, credentials);
+  const quoteId = await session.evaluate(async ({ adapters, services }) => {
+    adapters.network.setOnline(true);
+    await services.syncService.syncNow();
+    return (await services.quoteService.listQuotes()).items[0].id;
+  });
+  await session.evaluate(change, quoteId);
+  await session.evaluate(({ services }) => services.syncService.syncNow());
+};
+
+const buildSecondPhoneScene = (name, expectedText, change) => ({
+  name: `editor-${name}`,
+  seed: seedCounter,
+  run: async ({ page, credentials }) => {
+    await openDraft(page);
+    await press(page, /^Valve cover/);
+    await changeOnSecondPhone(page, credentials, change);
+    await page.getByRole('heading', { name: expectedText }).waitFor();
+  },
+});
+
 module.exports = [
   buildDraftScene('quote', seedCounter),
   buildNewQuoteScene('new', seedCounter),
@@ -72,6 +98,23 @@ module.exports = [
       await startQuote(page);
     },
   },
+  buildSecondPhoneScene('sent-elsewhere', 'has been sent', ({ services }, id) =>
+    services.quoteStatusService.markSent(id),
+  ),
+  buildSecondPhoneScene(
+    'deleted-elsewhere',
+    'was deleted',
+    ({ services }, id) => services.quoteService.deleteDraft(id),
+  ),
+  buildSecondPhoneScene(
+    'line-removed-elsewhere',
+    'was removed',
+    ({ services }, id) =>
+      services.quoteService.updateDraft(id, quote => ({
+        ...quote,
+        lineItems: [],
+      })),
+  ),
 
   buildDraftScene('customers', seedCounter, page =>
     press(page, /^Change customer/),

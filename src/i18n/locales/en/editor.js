@@ -59,7 +59,7 @@ export default {
   recent: 'Recent',
   other_customers: 'Everyone else',
   no_customers_title: 'No customers yet',
-  no_customers_message: 'Save a customer once and pick them from here after.',
+  no_customers_message: 'Add a customer once and reuse them on every quote.',
   no_customer_match_title: 'No customer found',
   no_customer_match_message: 'Check the spelling, or add them as new.',
   new_customer: 'New customer',
@@ -101,7 +101,7 @@ export default {
   per_ft: 'per ft',
   per_m: 'per m',
   per_hour: 'per hour',
-  unit_price: '{{price}} {{per}}',
+  unit_price: '{{price}}\u00A0{{per}}',
 
   adjustment: 'Discount or surcharge',
   adjustment_hint: 'Repeat customer, rush job',

@@ -104,6 +104,8 @@ const ColorList = ({
 
   return (
     <FlatList
+      // A new key starts the search results at the top.
+      key={searchText ? 'search' : 'browse'}
       {...SHEET_LIST_PROPS}
       data={listedColors}
       keyExtractor={color => color.name}

@@ -5,19 +5,27 @@ import AppText from '../../../../common/AppText';
 import Avatar from '../../../../common/Avatar';
 import Card from '../../../../common/Card';
 import Chip from '../../../../common/Chip';
+import IconTile from '../../../../common/IconTile';
 import ListRow from '../../../../common/ListRow';
+import Touchable from '../../../../common/Touchable';
 import { joinDetails } from '../../../../domain/lineItemText';
 import {
   useCustomer,
   useRecentCustomers,
 } from '../../../../hooks/useCustomers';
+import { useIsNarrowLayout } from '../../../../hooks/useIsNarrowLayout';
 import { colors, spacing } from '../../../../theme';
 
 const SHORTCUT_COUNT = 5;
+// In a narrow layout each shortcut takes a whole row.
+const NARROW_SHORTCUT_COUNT = 2;
 
 const CustomerChoices = ({ onSelect, onOpenPicker, onCreate }) => {
   const { t } = useTranslation('editor');
   const { data: recentCustomers = [] } = useRecentCustomers();
+  const shortcutCount = useIsNarrowLayout()
+    ? NARROW_SHORTCUT_COUNT
+    : SHORTCUT_COUNT;
 
   return (
     <>
@@ -29,7 +37,7 @@ const CustomerChoices = ({ onSelect, onOpenPicker, onCreate }) => {
         onPress={onOpenPicker}
       />
       <View style={styles.shortcuts}>
-        {recentCustomers.slice(0, SHORTCUT_COUNT).map(customer => (
+        {recentCustomers.slice(0, shortcutCount).map(customer => (
           <Chip
             key={customer.id}
             label={customer.name}
@@ -56,20 +64,25 @@ const SelectedCustomer = ({ customerId, isQuoteCounted, onPress }) => {
     ]);
 
   return (
-    <ListRow
+    <Touchable
       aria-label={t('change_customer', { name })}
       accessibilityHint={details ?? undefined}
-      icon={customer ? undefined : 'account-outline'}
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={details}
-      trailing={
-        <AppText variant="label" color={colors.primaryText}>
-          {t('change')}
-        </AppText>
-      }
       onPress={onPress}
-    />
+      style={styles.selected}
+    >
+      {customer ? <Avatar name={name} /> : <IconTile icon="account-outline" />}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {name}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1}>
+          {details}
+        </AppText>
+      </View>
+      <AppText variant="label" color={colors.primaryText}>
+        {t('change')}
+      </AppText>
+    </Touchable>
   );
 };
 
@@ -90,6 +103,13 @@ const CustomerCard = ({ quote, customerId, ...choiceProps }) => (
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg },
+  selected: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

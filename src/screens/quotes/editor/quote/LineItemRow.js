@@ -21,6 +21,9 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { colors, radii, spacing } from '../../../../theme';
 import { useUnitPriceFormatter } from '../line/useUnitPriceFormatter';
 
+// A longer title moves a wide total to the next row instead of wrapping beside it.
+const SHORT_TITLE_LENGTH = 28;
+
 /** One segment of the items card. Its price comes as primitive props, so `memo` can skip it. */
 const LineItemRow = ({
   lineItem,
@@ -74,7 +77,10 @@ const LineItemRow = ({
               <AppText
                 variant="bodyStrong"
                 numberOfLines={3}
-                style={styles.title}
+                style={[
+                  styles.title,
+                  title.length > SHORT_TITLE_LENGTH && styles.longTitle,
+                ]}
               >
                 {title}
               </AppText>
@@ -140,6 +146,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xl,
   },
   title: { flexGrow: 1, flexBasis: 96 },
+  longTitle: { flexBasis: 150 },
   badge: { marginTop: spacing.xs },
   options: { position: 'absolute', top: 0, right: 0 },
 });

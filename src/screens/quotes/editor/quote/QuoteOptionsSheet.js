@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ActionSheet from '../../../../common/ActionSheet';
+import { canExemptFromTax } from '../../../../domain/saleTerms';
 
 // The terms are also under the last line, which is far down on a long quote.
 const TERM_SHEETS = [
@@ -11,7 +12,8 @@ const TERM_SHEETS = [
 
 const QuoteOptionsSheet = ({ sheet, draft, draftActions }) => {
   const { t } = useTranslation('editor');
-  const isNew = draft.quote.number === null;
+  const { quote, updateQuote } = draft;
+  const isNew = quote.number === null;
   const storedDraftOnly = {
     disabled: isNew,
     hint: isNew ? t('nothing_saved') : undefined,
@@ -27,6 +29,12 @@ const QuoteOptionsSheet = ({ sheet, draft, draftActions }) => {
           icon,
           onPress: () => sheet.open(name),
         })),
+        canExemptFromTax(quote) && {
+          label: t('tax_exempt'),
+          icon: 'percent-outline',
+          onPress: () =>
+            updateQuote(current => ({ ...current, taxExempt: true })),
+        },
         {
           ...storedDraftOnly,
           label: t('duplicate_draft'),

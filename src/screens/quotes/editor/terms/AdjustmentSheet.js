@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import FormTextField from '../../../../common/FormTextField';
 import SegmentedControl from '../../../../common/SegmentedControl';
+import { hasAdjustment, removeAdjustment } from '../../../../domain/saleTerms';
 import {
   applyAdjustmentValues,
   createAdjustmentForm,
   getAdjustmentChoices,
   getAdjustmentValues,
-  hasAdjustment,
-  removeAdjustment,
 } from '../../../../domain/validation/saleTermsForms';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useAutosaveForm } from '../shared/useAutosaveForm';

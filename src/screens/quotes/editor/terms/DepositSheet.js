@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasDeposit, removeDeposit } from '../../../../domain/saleTerms';
 import {
   applyDepositValues,
   createDepositForm,
   getDepositChoices,
   getDepositValues,
-  hasDeposit,
-  removeDeposit,
 } from '../../../../domain/validation/saleTermsForms';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useAutosaveForm } from '../shared/useAutosaveForm';

@@ -9,11 +9,12 @@ import ListRow from '../../../../common/ListRow';
 import Row from '../../../../common/Row';
 import SwitchRow from '../../../../common/SwitchRow';
 import DraftPhotos from '../../../../components/photos/DraftPhotos';
-import { getAdjustmentLabel } from '../../../../domain/totalRows';
 import {
+  canExemptFromTax,
   hasAdjustment,
   hasDeposit,
-} from '../../../../domain/validation/saleTermsForms';
+} from '../../../../domain/saleTerms';
+import { getAdjustmentLabel } from '../../../../domain/totalRows';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { colors, spacing } from '../../../../theme';
 import AmountRow from './AmountRow';
@@ -81,11 +82,10 @@ const SaleTerms = ({ draft, onOpenSheet }) => {
       label: t('note'),
       onPress: () => onOpenSheet('note'),
     },
-    !quote.taxExempt &&
-      quote.taxRatePct > 0 && {
-        label: t('tax_exempt'),
-        onPress: () => setTaxExempt(true),
-      },
+    canExemptFromTax(quote) && {
+      label: t('tax_exempt'),
+      onPress: () => setTaxExempt(true),
+    },
   ].filter(Boolean);
 
   return (
