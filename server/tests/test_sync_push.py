@@ -1,6 +1,6 @@
 import pytest
 
-from app.sync.limits import MAX_PUSH_CHANGE_COUNT, MAX_RECORD_BYTES
+from app.sync.limits import MAX_PUSH_CHANGE_COUNT, MAX_PUSH_STORED_BYTES, MAX_RECORD_BYTES
 from tests.support.builders import build_change, build_sized_data
 from tests.support.client import get_error, get_field_errors
 from tests.support.concurrency import run_concurrently
@@ -164,6 +164,16 @@ def test_request_over_the_size_limit_is_rejected(user):
     changes = [build_change(data=build_sized_data(MAX_RECORD_BYTES)) for _ in range(16)]
 
     assert get_error(user.push_changes(*changes)) == (413, "payload_too_large")
+
+
+def test_batch_that_conflicts_with_too_much_stored_data_is_rejected(user):
+    record_ids = [str(index) for index in range(MAX_PUSH_STORED_BYTES // MAX_RECORD_BYTES + 1)]
+    for record_id in record_ids:
+        user.push_changes(build_change(id=record_id, data=build_sized_data(MAX_RECORD_BYTES)))
+
+    response = user.push_changes(*(build_change(id=record_id) for record_id in record_ids))
+
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_batch_over_the_quota_stores_nothing(start_api):

@@ -3,8 +3,7 @@ from uuid import UUID
 
 import orjson
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
-from sqlmodel import col, func, select, tuple_
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.accounts.access import deny_access, lock_account
@@ -13,7 +12,12 @@ from app.core.errors import PayloadTooLargeError, QuotaExceededError
 from app.core.resources import Resources
 from app.events.schemas import RecordsChangedEvent
 from app.events.service import publish_event
-from app.sync.limits import MAX_PAGE_BYTES, MAX_RECORD_BYTES, RECORD_OVERHEAD_BYTES
+from app.sync.limits import (
+    MAX_PAGE_BYTES,
+    MAX_PUSH_STORED_BYTES,
+    MAX_RECORD_BYTES,
+    RECORD_OVERHEAD_BYTES,
+)
 from app.sync.models import StoredRecord
 from app.sync.schemas import Change, PullResponse, PushResult, PushStatus, Record
 
@@ -74,12 +78,19 @@ async def push_changes(
 async def load_changed_records(
     db: AsyncSession, account_id: UUID, changes: Sequence[Change]
 ) -> RecordsByKey:
-    keys = [(change.kind, change.id) for change in changes]
-    statement = select(StoredRecord).where(
-        StoredRecord.account_id == account_id,
-        tuple_(col(StoredRecord.kind), col(StoredRecord.id)).in_(keys),
+    # Two lists can match a few extra records, but PostgreSQL plans a list of pairs badly.
+    conditions = (
+        col(StoredRecord.account_id) == account_id,
+        col(StoredRecord.kind).in_({change.kind for change in changes}),
+        col(StoredRecord.id).in_({change.id for change in changes}),
     )
-    return {(record.kind, record.id): record for record in await db.exec(statement)}
+    stored_bytes = sum(await db.exec(select(StoredRecord.size_bytes).where(*conditions)))
+    if stored_bytes == 0:
+        return {}
+    if stored_bytes > MAX_PUSH_STORED_BYTES:
+        raise PayloadTooLargeError
+    records = await db.exec(select(StoredRecord).where(*conditions))
+    return {(record.kind, record.id): record for record in records}
 
 
 def apply_change(account: Account, records: RecordsByKey, change: Change) -> PushResult:
@@ -145,20 +156,19 @@ async def load_page(
 ) -> Sequence[StoredRecord]:
     """Load at most `limit` records and MAX_PAGE_BYTES of data after `cursor`."""
     revision = col(StoredRecord.revision)
-    running_bytes = func.sum(StoredRecord.size_bytes).over(order_by=revision)
-    candidates = (
-        select(StoredRecord, running_bytes.label("running_bytes"))
-        .where(StoredRecord.account_id == account_id, revision > cursor)
-        .order_by(revision)
-        .limit(limit)
-        .subquery()
-    )
-    statement = (
-        select(aliased(StoredRecord, candidates))
-        .where(candidates.c.running_bytes <= MAX_PAGE_BYTES)
-        .order_by(candidates.c.revision)
-    )
-    return (await db.exec(statement)).all()
+    conditions = (col(StoredRecord.account_id) == account_id, revision > cursor)
+    sizes_statement = select(revision, StoredRecord.size_bytes).where(*conditions)
+
+    last_revision = cursor
+    page_bytes = 0
+    for next_revision, size_bytes in await db.exec(sizes_statement.order_by(revision).limit(limit)):
+        page_bytes += size_bytes
+        if page_bytes > MAX_PAGE_BYTES:
+            break
+        last_revision = next_revision
+
+    page_statement = select(StoredRecord).where(*conditions, revision <= last_revision)
+    return (await db.exec(page_statement.order_by(revision))).all()
 
 
 async def count_records_after(db: AsyncSession, account_id: UUID, cursor: int) -> int:
