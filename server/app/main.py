@@ -77,7 +77,7 @@ def create_app(
 
 
 def create_production_app() -> FastAPI:
-    """The entry point for `uvicorn --factory`."""
+    """uvicorn calls this in each API process."""
     configure_logging()
     settings = ProductionSettings()
     return create_app(

@@ -12,7 +12,7 @@ from tests.support.builders import resign_token
 from tests.support.client import ApiClient
 from tests.support.database import Database
 from tests.support.mail import RecordingMailer, extract_reset_token
-from tests.support.server import PRODUCTION_API_COMMAND, PUBLIC_URL, build_settings, serve_in_thread
+from tests.support.server import PUBLIC_URL, build_settings, serve_in_thread
 
 
 @pytest.fixture(scope="session")
@@ -116,12 +116,12 @@ def production_environment(database, photo_directory, closed_port):
 
 @pytest.fixture
 def start_production_api(production_environment):
-    """Starts the documented uvicorn command, and returns its client and process."""
+    """Starts `python -m app`, and returns its client and process."""
     with ExitStack() as exit_stack:
 
-        def start_production_api():
+        def start_production_api(*arguments):
             process = exit_stack.enter_context(
-                run_server(PRODUCTION_API_COMMAND, production_environment)
+                run_server(["app", *arguments], production_environment)
             )
             return exit_stack.enter_context(ApiClient(process.url)), process
 

@@ -19,7 +19,7 @@ def test_api_refuses_to_start_without_a_secret(start_production_api, production_
     production_environment["SECRET_KEY"] = ""
 
     with pytest.raises(RuntimeError, match=r"secret_key\s+Field required"):
-        start_production_api()
+        start_production_api("--workers", "2")
 
 
 def test_events_reach_a_socket_on_another_process(start_production_api):

@@ -15,7 +15,6 @@ from dev.settings import DevelopmentSettings
 from tests.support.polling import wait_until
 
 PUBLIC_URL = "https://api.coatbook.test"
-PRODUCTION_API_COMMAND = ["uvicorn", "--factory", "app.main:create_production_app"]
 
 
 def build_settings(database_url, photo_directory, **overrides):

@@ -136,6 +136,7 @@ button {
   color: inherit;
   /* iOS zooms in on a focused field with smaller text. */
   font-size: 1rem;
+  outline-color: var(--text);
   outline-offset: -2px;
 }
 
@@ -190,5 +191,4 @@ button[type='submit']:hover {
 .note.footnote {
   margin-top: 16px;
   text-align: center;
-  text-wrap: balance;
 }

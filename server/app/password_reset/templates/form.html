@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% block title %}Reset your password{% endblock %}
 {% block content %}
-<p>For <strong>{{ email }}</strong></p>
+<p>{{ email }}</p>
 <form method="post" action="reset-password" novalidate>
   <input type="hidden" name="token" value="{{ token }}" />
   {# Tells password managers which account the password belongs to. #}
@@ -30,6 +30,6 @@
   {% endif %}
   <button type="submit">Save password</button>
 </form>
-<p class="note footnote">Saving signs you out on every phone. Your quotes stay as they are.</p>
+<p class="note footnote">Saving signs you out on every phone.<br />Your quotes stay as they are.</p>
 <script src="static/form.js" type="module"></script>
 {% endblock %}
