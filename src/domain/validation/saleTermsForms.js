@@ -7,6 +7,7 @@ import {
   MAX_NOTES_LENGTH,
 } from '../limits';
 import { formatAmountInput } from '../money';
+import { hasDeposit } from '../saleTerms';
 import {
   createAmountField,
   createPercentField,
