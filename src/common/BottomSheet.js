@@ -100,8 +100,8 @@ const styles = StyleSheet.create({
   fullHeight: { flexGrow: 1 },
   closing: { pointerEvents: 'none' },
   header: {
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
     paddingLeft: spacing.page,
     paddingRight: spacing.sm,
   },

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -17,10 +17,14 @@ import { colors, spacing } from '../theme';
 import LineItemThumbnail from './LineItemThumbnail';
 import StatusChip from './StatusChip';
 
+// With less room than this for the text, the total or the chips wrap to their own line.
+const MIN_TEXT_WIDTH = 110;
+
 /** `showExpiry` replaces the quote's date with the days left until it expires. */
 const QuoteCard = ({ quote, showExpiry = false, style, ...cardProps }) => {
   const { t } = useTranslation('quotes');
   const { locale, formatAmount, formatTime } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
 
   const getDateText = () => {
@@ -36,24 +40,27 @@ const QuoteCard = ({ quote, showExpiry = false, style, ...cardProps }) => {
     <Card padded={false} style={[styles.card, style]} {...cardProps}>
       <LineItemThumbnail lineItem={quote.firstLineItem} />
       <View style={styles.body}>
-        <Row align="flex-start">
+        <View style={styles.titleRow}>
           <AppText
             variant="bodyStrong"
             color={quote.customerName ? colors.text : colors.textSecondary}
             numberOfLines={2}
-            style={styles.name}
+            style={[styles.grow, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
           >
             {quote.customerName ?? t('no_customer')}
           </AppText>
           <AppText variant="bodyStrong" tabular>
             {formatAmount(quote.totalCents, quote.currency)}
           </AppText>
-        </Row>
+        </View>
         <AppText variant="secondary" numberOfLines={1}>
           {summarizeLineItems(quote, locale)}
         </AppText>
         <Row wrap gap={spacing.xs}>
-          <AppText variant="caption" style={styles.reference}>
+          <AppText
+            variant="caption"
+            style={[styles.grow, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          >
             {joinDetails([formatQuoteNumber(quote.number), getDateText()])}
           </AppText>
           <Row gap={spacing.xs}>
@@ -83,8 +90,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   body: { flex: 1, gap: spacing.xxs },
-  name: { flex: 1 },
-  reference: { flexGrow: 1, flexBasis: 96 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  grow: { flexGrow: 1 },
 });
 
 export default memo(QuoteCard);

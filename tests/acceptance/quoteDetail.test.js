@@ -89,6 +89,17 @@ describe('content', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says so when the quote was deleted elsewhere', async () => {
+    const { press, seeded, services } = await renderQuoteHistory([{}]);
+    await press('Quotes', 'tab');
+    await screen.findByRole('button', { name: /Q-0001/ });
+    await services.quoteService.deleteDraft(seeded[0].id);
+
+    await press(/Q-0001/);
+
+    expect(await screen.findByText('This quote was deleted')).toBeOnTheScreen();
+  });
+
   it('explains a number that two quotes share', async () => {
     await openDetail([{ status: 'sent' }, { status: 'sent' }], {
       afterSeed: assignSameNumber,

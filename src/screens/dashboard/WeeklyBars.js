@@ -61,7 +61,10 @@ const WeeklyBars = ({
         ))}
       </View>
       <View style={{ width: plotWidth }}>
-        <View aria-hidden style={styles.plot}>
+        <View
+          aria-hidden
+          style={[styles.plot, { marginHorizontal: barGap / 2 }]}
+        >
           <BarChart
             data={bars}
             width={plotWidth}
@@ -70,7 +73,7 @@ const WeeklyBars = ({
             noOfSections={2}
             barWidth={barWidth}
             spacing={barGap}
-            initialSpacing={barGap / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={5}
             barBorderTopRightRadius={5}

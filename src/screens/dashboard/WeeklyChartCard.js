@@ -1,21 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../common/AppText';
 import Card from '../../common/Card';
-import Row from '../../common/Row';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import WeeklyBars from './WeeklyBars';
 
 const HORIZONTAL_INSET = 2 * (spacing.page + spacing.lg);
+const INLINE_HEADER_MIN_WIDTH = 385;
 
 const WeeklyChartCard = ({ dashboard }) => {
   const { currency, fromDate, sentCents } = dashboard;
   const { t } = useTranslation('dashboard');
   const { formatDate, formatWholeAmount } = useFormatters();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout(INLINE_HEADER_MIN_WIDTH);
   const [selectedStartDate, setSelectedStartDate] = useState(null);
 
   // The first bar counts only the days inside the period, so it is labeled from there.
@@ -34,19 +36,19 @@ const WeeklyChartCard = ({ dashboard }) => {
 
   return (
     <Card style={styles.card}>
-      <Row align="flex-start">
-        <AppText variant="section" role="heading" style={styles.title}>
+      <View style={!isNarrow && styles.inlineHeader}>
+        <AppText variant="section" role="heading">
           {t('chart_title')}
         </AppText>
         <AppText
           variant="secondary"
-          align="right"
+          align={isNarrow ? 'left' : 'right'}
           aria-live="polite"
           style={styles.selection}
         >
           {getWeekLabel(selectedWeek)}
         </AppText>
-      </Row>
+      </View>
       <WeeklyBars
         weeks={weeks}
         currency={currency}
@@ -66,8 +68,13 @@ const WeeklyChartCard = ({ dashboard }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  title: { maxWidth: '62%' },
-  selection: { flex: 1, paddingTop: 3 },
+  inlineHeader: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  selection: { flexShrink: 1 },
 });
 
 export default WeeklyChartCard;

@@ -13,7 +13,7 @@ const selectNinetyDays = page =>
   page.getByRole('radio', { name: '90 days' }).click();
 
 const openFollowUps = async ({ page }) => {
-  await page.getByRole('button', { name: /^See all \d/ }).click();
+  await page.getByRole('button', { name: /^See all/ }).click();
   await page.getByText(/with no answer yet/).waitFor();
 };
 
@@ -66,8 +66,19 @@ module.exports = [
     run: async ({ page, phone }) => {
       await page.getByText('Value accepted').waitFor();
       await phone.set({ storageFailure: 'all' });
-      await selectNinetyDays(page);
+      await page.getByRole('tab', { name: 'Quotes' }).click();
+      await page.getByRole('tab', { name: 'Dashboard' }).click();
       await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  {
+    name: 'dashboard-loading',
+    run: async ({ page, phone }) => {
+      await page.getByText('No quotes yet').waitFor();
+      await phone.set({ storageDelayMs: 300 });
+      await phone.reload();
+      await page.getByRole('heading', { name: 'Dashboard' }).waitFor();
+      await phone.set({ storageDelayMs: 600000 });
     },
   },
   { name: 'follow-ups', start: 'demo', run: openFollowUps },

@@ -1,5 +1,9 @@
 const { swipeLeft } = require('../../support/browser/swipe');
-const { seedLongContent, seedTwoToneQuote } = require('../seeds/quoteHistory');
+const {
+  seedDuplicateNumber,
+  seedLongContent,
+  seedTwoToneQuote,
+} = require('../seeds/quoteHistory');
 
 const STALLED_STORAGE = { storageDelayMs: 600000 };
 const FAILING_STORAGE = { storageFailure: 'all' };
@@ -41,29 +45,15 @@ const buildDetailActionScene = (name, status, buttonName, expectedText) =>
     },
   );
 
-const buildStorageScenes = (stateName, settings, getExpectedElement) => [
-  {
-    name: `quotes-${stateName}`,
-    run: async ({ page, phone }) => {
-      await page.getByText('No quotes yet').waitFor();
-      await phone.set(settings);
-      await openTab(page);
-      await getExpectedElement(page).waitFor();
-    },
+const buildListStorageScene = (name, settings, getExpectedElement) => ({
+  name,
+  run: async ({ page, phone }) => {
+    await page.getByText('No quotes yet').waitFor();
+    await phone.set(settings);
+    await openTab(page);
+    await getExpectedElement(page).waitFor();
   },
-  buildQuoteScene(
-    `quote-detail-${stateName}`,
-    { status: 'sent' },
-    {
-      run: async ({ page, phone }) => {
-        await openList({ page });
-        await phone.set(settings);
-        await getButton(page, /Q-0001/).click();
-        await getExpectedElement(page).waitFor();
-      },
-    },
-  ),
-];
+});
 
 module.exports = [
   { name: 'quotes-list', start: 'demo', run: openList },
@@ -132,11 +122,42 @@ module.exports = [
       },
     },
   ),
-  ...buildStorageScenes('loading', STALLED_STORAGE, page =>
+  buildListStorageScene('quotes-loading', STALLED_STORAGE, page =>
     page.getByRole('progressbar'),
   ),
-  ...buildStorageScenes('error', FAILING_STORAGE, page =>
+  buildListStorageScene('quotes-error', FAILING_STORAGE, page =>
     getButton(page, 'Retry'),
+  ),
+  { name: 'quotes-duplicate-number', seed: seedDuplicateNumber, run: openList },
+  {
+    name: 'quote-detail-duplicate-number',
+    seed: seedDuplicateNumber,
+    run: openDetail,
+  },
+  buildQuoteScene(
+    'quote-detail-loading',
+    { status: 'sent' },
+    {
+      run: async ({ page, phone }) => {
+        await openList({ page });
+        await phone.set(STALLED_STORAGE);
+        await getButton(page, /Q-0001/).click();
+        await page.getByRole('progressbar').waitFor();
+      },
+    },
+  ),
+  buildQuoteScene(
+    'quote-detail-error',
+    { status: 'sent' },
+    {
+      run: async ({ page, phone }) => {
+        await openDetail({ page });
+        await getButton(page, /^View customer/).click();
+        await phone.set(FAILING_STORAGE);
+        await getButton(page, 'Back').click();
+        await getButton(page, 'Retry').waitFor();
+      },
+    },
   ),
   buildQuoteScene('quote-detail-draft', { status: 'draft' }),
   buildQuoteScene('quote-detail-incomplete', { customerId: null }),

@@ -82,4 +82,21 @@ const seedTwoCurrencies = async ({ services, seedQuote }) => {
   await seedQuote(services, { status: 'sent' });
 };
 
-module.exports = { seedLongContent, seedTwoCurrencies, seedTwoToneQuote };
+const seedDuplicateNumber = async ({ services, adapters, seedQuote }) => {
+  await seedQuote(services, { status: 'sent' });
+  adapters.clock.set('2026-11-20T10:42:00-08:00');
+  await seedQuote(services, {
+    status: 'sent',
+    customer: { name: 'Apex Track Club' },
+  });
+  await services.database.write(sql =>
+    sql.execute('UPDATE quotes SET number = 1'),
+  );
+};
+
+module.exports = {
+  seedDuplicateNumber,
+  seedLongContent,
+  seedTwoCurrencies,
+  seedTwoToneQuote,
+};

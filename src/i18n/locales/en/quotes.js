@@ -31,7 +31,7 @@ export default {
 
   dates: 'Dates',
   dates_title: 'Filter by date',
-  dates_subtitle: 'The day sent, or the day a draft was started',
+  dates_subtitle: 'By the day sent, or started if a draft',
   range_any: 'Any time',
   range_today: 'Today',
   range_this_week: 'This week',

@@ -35,10 +35,14 @@ const CustomerLink = ({ customer }) => {
       }
       style={styles.customerLink}
     >
-      <AppText variant="bodyStrong" style={styles.customerName}>
+      <AppText
+        variant="bodyStrong"
+        numberOfLines={3}
+        style={styles.customerName}
+      >
         {customer.name}
       </AppText>
-      <Icon name="chevron-right" size={18} color={colors.iconMuted} />
+      <Icon name="chevron-right" size={22} color={colors.iconMuted} />
     </Touchable>
   );
 };
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
   // The padding makes a full touch target; the margin cancels its effect on the layout.
   customerLink: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
   },
