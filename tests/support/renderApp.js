@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import initSqlJs from 'sql.js';
 
 import App from '../../App';
 import { seedShop } from '../../dev/seed/seedShop';
@@ -76,6 +77,9 @@ export const renderApp = async ({
   rates,
   seed,
 } = {}) => {
+  // WebAssembly compiles in real time, which a query on fake timers would not wait for.
+  await initSqlJs();
+
   const {
     account,
     services,
