@@ -209,6 +209,7 @@ const buildRecentQuotes = now => [
     createdAt: subMinutes(now, 18),
     adjustmentCents: -3000,
     adjustmentNote: 'Repeat customer',
+    sampleIndexes: [1, 2],
     lineItems: [
       buildWheelLine({
         stripping: true,

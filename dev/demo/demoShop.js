@@ -13,6 +13,7 @@ const seedDemoShop = async ({
   services,
   adapters: { clock },
   importSampleLogo,
+  importSamplePhoto,
 }) => {
   const now = clock.now();
   const quotes = buildDemoQuotes(now);
@@ -34,16 +35,24 @@ const seedDemoShop = async ({
   }
 
   for (const [index, quote] of quotes.entries()) {
-    const { customerName, createdAt, status, ...fields } = quote;
+    const {
+      customerName,
+      createdAt,
+      status,
+      sampleIndexes = [],
+      ...fields
+    } = quote;
     const { id: customerId, taxExempt } = customersByName.get(customerName);
     clock.set(createdAt);
     if (RATES_BY_QUOTE_INDEX.has(index)) {
       await services.rateService.saveRates(RATES_BY_QUOTE_INDEX.get(index));
     }
+    const photos = await Promise.all(sampleIndexes.map(importSamplePhoto));
     const { id } = await seedQuote(services, {
       ...fields,
       customerId,
       taxExempt,
+      photos: photos.map(photo => ({ ...photo, lineItemId: null })),
       status: status === 'draft' ? 'draft' : 'sent',
     });
     if (status === 'accepted') {

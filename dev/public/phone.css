@@ -182,3 +182,18 @@ textarea:focus {
   font: 15px/1.5 Manrope-SemiBold;
   text-align: center;
 }
+
+.system-dialog input {
+  font: inherit;
+}
+.system-dialog ::file-selector-button {
+  height: 44px;
+  margin-right: 12px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 12px;
+  background: #fff;
+  color: #0a5fd0;
+  font: 15px Manrope-Bold;
+  cursor: pointer;
+}

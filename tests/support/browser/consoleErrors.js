@@ -1,7 +1,10 @@
+// LiteRT writes every log level to stderr, which reaches console.error.
+const LITERT_LOG_PATTERN = /^(INFO|WARNING): .*\/vendor\/litert\//;
+
 /** Records the console errors and uncaught exceptions of browser contexts. */
 const createConsoleErrorLog = () => {
   const messages = [];
-  const allowedPatterns = [];
+  const allowedPatterns = [LITERT_LOG_PATTERN];
 
   return {
     watchContext(context) {
