@@ -1,1 +1,3 @@
-export default {};
+import PhotoScanScreen from './PhotoScanScreen';
+
+export default { PhotoScan: PhotoScanScreen };
