@@ -216,7 +216,7 @@ describe('the photos of a saved quote', () => {
     await pressButton('Remove photo');
     await pressButton('Remove');
 
-    expect(await screen.findByText(/^1 photo,/)).toBeOnTheScreen();
+    expect(await screen.findByText('1 shown on the quote')).toBeOnTheScreen();
     await waitFor(() =>
       expect(listServerPhotos()).toMatchObject([
         { id: app.seeded.photos[1].id },

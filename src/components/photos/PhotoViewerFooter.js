@@ -8,7 +8,7 @@ import IconButton from '../../common/IconButton';
 import Row from '../../common/Row';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUploadState } from '../../hooks/usePhotos';
+import { usePhotoUri, useUploadState } from '../../hooks/usePhotos';
 import { colors, spacing } from '../../theme';
 import { UPLOAD_STATE_STYLES } from './uploadStates';
 
@@ -39,10 +39,19 @@ const PhotoViewerFooter = ({ photos, index, onIndexChange, onRetry }) => {
   const { t } = useTranslation('photos');
   const paddingBottom = useBottomPadding();
   const uploadState = useUploadState(photos[index].id);
+  const { uri } = usePhotoUri(photos[index]);
   const hasOtherPhotos = photos.length > 1;
 
   return (
     <View style={[styles.footer, { paddingBottom }]}>
+      {uploadState === 'failed' && (
+        <Button
+          label={t('retry_upload')}
+          icon="refresh"
+          variant="light"
+          onPress={() => onRetry(photos[index])}
+        />
+      )}
       <Row gap={spacing.md}>
         {hasOtherPhotos && (
           <IconButton
@@ -55,7 +64,9 @@ const PhotoViewerFooter = ({ photos, index, onIndexChange, onRetry }) => {
           />
         )}
         <View style={styles.detail}>
-          {uploadState && <UploadStateDetail uploadState={uploadState} />}
+          {uri && uploadState && (
+            <UploadStateDetail uploadState={uploadState} />
+          )}
         </View>
         {hasOtherPhotos && (
           <IconButton
@@ -68,14 +79,6 @@ const PhotoViewerFooter = ({ photos, index, onIndexChange, onRetry }) => {
           />
         )}
       </Row>
-      {uploadState === 'failed' && (
-        <Button
-          label={t('retry_upload')}
-          icon="refresh"
-          variant="light"
-          onPress={() => onRetry(photos[index])}
-        />
-      )}
     </View>
   );
 };
