@@ -30,7 +30,7 @@ const QuoteDocumentView = ({
 }) => {
   const { t } = useTranslation('document');
   const { accentColor, logo, lines, totalRows, note, photos, terms } = document;
-  const photoUris = photos.items.map(({ id }) => imageUris[id]).filter(Boolean);
+  const availablePhotos = photos.items.filter(({ id }) => imageUris[id]);
 
   return (
     <View style={styles.frame}>
@@ -59,13 +59,13 @@ const QuoteDocumentView = ({
               <DocumentText style={styles.noteText}>{note.text}</DocumentText>
             </Section>
           )}
-          {photoUris.length > 0 && (
+          {availablePhotos.length > 0 && (
             <Section label={photos.label}>
               <Row wrap gap={6}>
-                {photoUris.map((uri, index) => (
+                {availablePhotos.map(({ id }, index) => (
                   <DocumentImage
-                    key={uri}
-                    uri={uri}
+                    key={id}
+                    uri={imageUris[id]}
                     label={t('photo_label', { position: index + 1 })}
                     style={styles.photo}
                     onLoadingChange={onImageLoadingChange}
