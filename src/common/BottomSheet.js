@@ -13,7 +13,7 @@ import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useOverlayTransition } from '../hooks/useOverlayTransition';
 import { colors, radii, spacing } from '../theme';
 import AppText from './AppText';
-import FormScrollView from './FormScrollView';
+import FormScrollView, { FocusedFieldContext } from './FormScrollView';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
@@ -79,7 +79,10 @@ const BottomSheet = ({
               {children}
             </FormScrollView>
           ) : (
-            <View style={styles.body}>{children}</View>
+            // A field in this sheet must not scroll the screen behind it.
+            <FocusedFieldContext value={null}>
+              <View style={styles.body}>{children}</View>
+            </FocusedFieldContext>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>

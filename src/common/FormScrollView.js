@@ -5,9 +5,9 @@ import { spacing } from '../theme';
 
 const FIELD_MARGIN = spacing.lg;
 
-const FocusedFieldContext = createContext(() => {});
+export const FocusedFieldContext = createContext(null);
 
-/** Returns a setter that takes the focused field's view, or null on blur. */
+/** Returns a setter that takes the focused field's view, or null on blur. Null outside a FormScrollView. */
 export const useSetFocusedField = () => useContext(FocusedFieldContext);
 
 /** Scrolls the focused field, with its hint or error, into view when the keyboard shrinks the viewport. */

@@ -6,6 +6,8 @@ import Touchable from './Touchable';
 
 const VARIANTS = {
   tint: tones.primary,
+  primary: { fill: colors.primary, text: colors.onPrimary },
+  light: { fill: colors.surface, text: colors.primaryText },
   plain: { fill: colors.transparent, text: colors.textSecondary },
   onDark: { fill: colors.onDarkFill, text: colors.onPrimary },
 };

@@ -31,13 +31,13 @@ const TextField = ({
 
   const handleFocus = event => {
     setIsFocused(true);
-    setFocusedField(containerRef.current);
+    setFocusedField?.(containerRef.current);
     onFocus?.(event);
   };
 
   const handleBlur = event => {
     setIsFocused(false);
-    setFocusedField(null);
+    setFocusedField?.(null);
     onBlur?.(event);
   };
 

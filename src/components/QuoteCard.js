@@ -20,12 +20,24 @@ import StatusChip from './StatusChip';
 // With less room than this for the text, the total or the chips wrap to their own line.
 const MIN_TEXT_WIDTH = 110;
 
-/** `showExpiry` replaces the quote's date with the days left until it expires. */
-const QuoteCard = ({ quote, showExpiry = false, style, ...cardProps }) => {
+/**
+ * `showExpiry` replaces the quote's date with the days left until it expires.
+ * `hideCustomer` titles the card with its items, for a list of one customer's quotes.
+ */
+const QuoteCard = ({
+  quote,
+  showExpiry = false,
+  hideCustomer = false,
+  style,
+  ...cardProps
+}) => {
   const { t } = useTranslation('quotes');
   const { locale, formatAmount, formatTime } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
+
+  const itemSummary = summarizeLineItems(quote, locale);
+  const title = hideCustomer ? itemSummary : quote.customerName;
 
   const getDateText = () => {
     if (showExpiry) {
@@ -43,19 +55,21 @@ const QuoteCard = ({ quote, showExpiry = false, style, ...cardProps }) => {
         <View style={styles.titleRow}>
           <AppText
             variant="bodyStrong"
-            color={quote.customerName ? colors.text : colors.textSecondary}
+            color={title ? colors.text : colors.textSecondary}
             numberOfLines={2}
             style={[styles.grow, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
           >
-            {quote.customerName ?? t('no_customer')}
+            {title ?? t('no_customer')}
           </AppText>
           <AppText variant="bodyStrong" tabular>
             {formatAmount(quote.totalCents, quote.currency)}
           </AppText>
         </View>
-        <AppText variant="secondary" numberOfLines={1}>
-          {summarizeLineItems(quote, locale)}
-        </AppText>
+        {!hideCustomer && (
+          <AppText variant="secondary" numberOfLines={1}>
+            {itemSummary}
+          </AppText>
+        )}
         <Row wrap gap={spacing.xs}>
           <AppText
             variant="caption"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../context/DialogProvider';
 
 /** Confirms before the screen is removed while `isDirty`. Call `allowLeave()` before navigating after a save. */
-export const useUnsavedChangesGuard = isDirty => {
+export const useUnsavedChangesGuard = (isDirty, dialogText = {}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -19,6 +19,7 @@ export const useUnsavedChangesGuard = isDirty => {
       cancelLabel: t('unsaved_keep'),
       icon: 'pencil-off-outline',
       destructive: true,
+      ...dialogText,
     });
 
   usePreventRemove(isDirty, async ({ data }) => {

@@ -40,6 +40,14 @@ export const tones = {
   destructive: { text: colors.onPrimary, fill: colors.danger },
 };
 
+// Scan outlines are drawn over photos, so each section has a bright hue of its own.
+export const outlineColors = {
+  spokes: '#22D3EE',
+  lip: '#FB923C',
+  face: '#A3E635',
+  barrel: '#C084FC',
+};
+
 export const spacing = {
   xxs: 2,
   xs: 4,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { seedQuote } from '../../dev/seed/seedQuote';
 import { expectQuoteCards, renderQuoteHistory } from '../support/quoteHistory';
@@ -131,15 +131,25 @@ describe('weekly chart', () => {
     expect(await screen.findByText('This week $150')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['sent and accepted quotes', 'Week of Jan 4 · $500'],
-    ['no quotes', 'Week of Jan 1 · $0'],
-  ])('shows the value of a pressed week with %s', async (_title, weekText) => {
-    const { press } = await renderQuoteHistory(HISTORY);
+  it('shows the value of a pressed week, also one without quotes', async () => {
+    await renderQuoteHistory(HISTORY);
+    const chart = await screen.findByRole('adjustable');
 
-    await press(weekText, 'radio');
+    fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 5 } });
+    fireEvent.press(chart);
 
-    expect(screen.getByText(weekText)).toBeOnTheScreen();
+    expect(screen.getByText('Week of Jan 1 · $0')).toBeOnTheScreen();
+  });
+
+  it('steps to the previous week for a screen reader', async () => {
+    await renderQuoteHistory(HISTORY);
+    const chart = await screen.findByRole('adjustable');
+
+    fireEvent(chart, 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(chart).toHaveAccessibilityValue({ text: 'Week of Jan 4 · $500' });
   });
 });
 

@@ -29,6 +29,7 @@ const CustomerQuoteList = ({ customer: { id, quoteCount }, children }) => {
       renderItem={({ item }) => (
         <QuoteCard
           quote={item}
+          hideCustomer
           onPress={() => navigation.push('QuoteDetail', { quoteId: item.id })}
           style={styles.quote}
         />

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../common/AppText';
-import Button from '../../common/Button';
 import HeroGradient from '../../common/HeroGradient';
 import Row from '../../common/Row';
+import NewQuoteButton from '../../components/NewQuoteButton';
 import { colors, radii, spacing } from '../../theme';
 
 const DashboardHero = ({ shopName, onNewQuote, children }) => {
@@ -34,13 +34,7 @@ const DashboardHero = ({ shopName, onNewQuote, children }) => {
             {t('title')}
           </AppText>
         </View>
-        <Button
-          variant="light"
-          compact
-          icon="plus"
-          label={t('quotes:new_quote')}
-          onPress={onNewQuote}
-        />
+        <NewQuoteButton variant="light" onPress={onNewQuote} />
       </Row>
       {children}
     </View>

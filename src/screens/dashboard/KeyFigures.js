@@ -8,12 +8,12 @@ import { colors } from '../../theme';
 
 const MAX_HERO_CHARACTER_COUNT = 8;
 
-const Figure = ({ label, value, detail, variant, align, style }) => (
+const Figure = ({ label, value, detail, variant, align }) => (
   <View
     accessible
     role="group"
     aria-label={[label, value, detail].join(', ')}
-    style={style}
+    style={styles.figure}
   >
     <AppText variant="secondary" color={colors.onHeroSecondary} align={align}>
       {label}
@@ -44,7 +44,7 @@ const KeyFigures = ({ dashboard }) => {
     acceptedAmount.length > MAX_HERO_CHARACTER_COUNT ? 'title' : 'hero';
 
   return (
-    <Row align="flex-start">
+    <Row wrap align="flex-start">
       <Figure
         label={t('value_accepted')}
         value={acceptedAmount}
@@ -52,7 +52,6 @@ const KeyFigures = ({ dashboard }) => {
           amount: formatWholeAmount(sentCents, currency),
         })}
         variant={variant}
-        style={styles.amount}
       />
       <Figure
         label={t('acceptance_rate')}
@@ -73,7 +72,7 @@ const KeyFigures = ({ dashboard }) => {
 };
 
 const styles = StyleSheet.create({
-  amount: { flex: 1 },
+  figure: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default KeyFigures;

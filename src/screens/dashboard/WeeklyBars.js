@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import AppText from '../../common/AppText';
@@ -9,6 +9,7 @@ import {
   getAxisMaximumCents,
   listLabeledIndexes,
 } from './chartAxes';
+import WeekSelector from './WeekSelector';
 
 const PLOT_HEIGHT = 112;
 const PLOT_TOP_INSET = 10;
@@ -17,14 +18,13 @@ const BAR_WIDTH_RATIO = 0.66;
 const DATE_LABEL_WIDTH = 52;
 const AXIS_CHARACTER_WIDTH = 7.5;
 
-/** `getWeekLabel(week)` names each bar for screen readers. */
 const WeeklyBars = ({
   weeks,
   currency,
   width,
-  selectedWeek,
-  onSelectWeek,
-  getWeekLabel,
+  selectedIndex,
+  selectedLabel,
+  onSelectIndex,
 }) => {
   const { locale, formatDate } = useFormatters();
 
@@ -41,9 +41,9 @@ const WeeklyBars = ({
   const columnWidth = plotWidth / weeks.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const barGap = columnWidth - barWidth;
-  const bars = weeks.map(week => ({
+  const bars = weeks.map((week, index) => ({
     value: week.valueCents,
-    frontColor: week === selectedWeek ? colors.primary : colors.primaryMuted,
+    frontColor: index === selectedIndex ? colors.primary : colors.primaryMuted,
   }));
 
   return (
@@ -109,22 +109,13 @@ const WeeklyBars = ({
             </AppText>
           ))}
         </View>
-        {/* BarChart's own targets have no label, and no height in a week of zero. */}
-        <View
-          role="radiogroup"
-          style={[StyleSheet.absoluteFill, styles.columns]}
-        >
-          {weeks.map(week => (
-            <Pressable
-              key={week.startDate}
-              role="radio"
-              aria-label={getWeekLabel(week)}
-              aria-checked={week === selectedWeek}
-              onPress={() => onSelectWeek(week)}
-              style={styles.column}
-            />
-          ))}
-        </View>
+        <WeekSelector
+          weekCount={weeks.length}
+          columnWidth={columnWidth}
+          selectedIndex={selectedIndex}
+          selectedLabel={selectedLabel}
+          onSelectIndex={onSelectIndex}
+        />
       </View>
     </View>
   );
@@ -144,8 +135,6 @@ const styles = StyleSheet.create({
   },
   dateAxis: { height: typography.tab.lineHeight, marginTop: spacing.xxs },
   dateLabel: { position: 'absolute', width: DATE_LABEL_WIDTH },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
 });
 
 export default WeeklyBars;

@@ -28,11 +28,13 @@ const WeeklyChartCard = ({ dashboard }) => {
   const selectedWeek =
     weeks.find(week => week.startDate === selectedStartDate) ?? currentWeek;
 
-  const getWeekLabel = week =>
-    t(week === currentWeek ? 'this_week' : 'week_of', {
-      date: formatDate(week.startDate, 'short'),
-      amount: formatWholeAmount(week.valueCents, currency),
-    });
+  const selectedLabel = t(
+    selectedWeek === currentWeek ? 'this_week' : 'week_of',
+    {
+      date: formatDate(selectedWeek.startDate, 'short'),
+      amount: formatWholeAmount(selectedWeek.valueCents, currency),
+    },
+  );
 
   return (
     <Card style={styles.card}>
@@ -43,19 +45,18 @@ const WeeklyChartCard = ({ dashboard }) => {
         <AppText
           variant="secondary"
           align={isNarrow ? 'left' : 'right'}
-          aria-live="polite"
           style={styles.selection}
         >
-          {getWeekLabel(selectedWeek)}
+          {selectedLabel}
         </AppText>
       </View>
       <WeeklyBars
         weeks={weeks}
         currency={currency}
         width={width - HORIZONTAL_INSET}
-        selectedWeek={selectedWeek}
-        onSelectWeek={week => setSelectedStartDate(week.startDate)}
-        getWeekLabel={getWeekLabel}
+        selectedIndex={weeks.indexOf(selectedWeek)}
+        selectedLabel={selectedLabel}
+        onSelectIndex={index => setSelectedStartDate(weeks[index].startDate)}
       />
       {sentCents === 0 && (
         <AppText variant="secondary" align="center">

@@ -23,14 +23,14 @@ module.exports = [
     start: 'demo',
     run: async ({ page }) => {
       await selectNinetyDays(page);
-      await page.getByRole('radio', { name: /Week of Nov 2 / }).waitFor();
+      await page.getByText('Oct 26').waitFor();
     },
   },
   {
     name: 'dashboard-week-selected',
     start: 'demo',
     run: ({ page }) =>
-      page.getByRole('radio', { name: /Week of Jan 11/ }).click(),
+      page.getByRole('slider').click({ position: { x: 180, y: 60 } }),
     scrollTo: page => page.getByRole('heading', { name: 'Follow up' }),
   },
   { name: 'dashboard-empty', run: waitForText('No quotes yet') },

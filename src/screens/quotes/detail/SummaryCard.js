@@ -16,6 +16,8 @@ import { useToday } from '../../../hooks/useToday';
 import { colors, spacing } from '../../../theme';
 import StatusTimeline from './StatusTimeline';
 
+const MAX_HERO_CHARACTER_COUNT = 10;
+
 const CustomerLink = ({ customer }) => {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
@@ -35,11 +37,7 @@ const CustomerLink = ({ customer }) => {
       }
       style={styles.customerLink}
     >
-      <AppText
-        variant="bodyStrong"
-        numberOfLines={3}
-        style={styles.customerName}
-      >
+      <AppText variant="bodyStrong" style={styles.customerName}>
         {customer.name}
       </AppText>
       <Icon name="chevron-right" size={22} color={colors.iconMuted} />
@@ -53,6 +51,7 @@ const SummaryCard = ({
   const { t } = useTranslation('quotes');
   const { locale, formatAmount } = useFormatters();
   const today = useToday();
+  const totalText = formatAmount(totals.totalCents, quote.currency);
   const printedName = snapshot.customer?.name;
   const validity =
     quote.validUntil &&
@@ -74,13 +73,12 @@ const SummaryCard = ({
         </AppText>
       ) : null}
       <AppText
-        variant="hero"
+        variant={totalText.length > MAX_HERO_CHARACTER_COUNT ? 'title' : 'hero'}
         tabular
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1}
       >
-        {formatAmount(totals.totalCents, quote.currency)}
+        {totalText}
       </AppText>
       <AppText variant="secondary">
         {joinDetails([

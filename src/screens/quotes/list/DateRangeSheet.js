@@ -56,14 +56,16 @@ const CustomRange = ({ range, onChange }) => {
         ))}
       </Row>
       {picker && (
-        <DatePicker
-          key={picker.bound}
-          value={range[picker.bound] ?? today}
-          maximumDate={today}
-          accessibilityLabel={t(BOUND_LABEL_KEYS[picker.bound])}
-          onChange={handlePick}
-          onDismiss={handleDismiss}
-        />
+        <View style={styles.picker}>
+          <DatePicker
+            key={picker.bound}
+            value={range[picker.bound] ?? today}
+            maximumDate={today}
+            accessibilityLabel={t(BOUND_LABEL_KEYS[picker.bound])}
+            onChange={handlePick}
+            onDismiss={handleDismiss}
+          />
+        </View>
       )}
     </>
   );
@@ -106,6 +108,8 @@ const DateRangeSheet = ({ range, onChange, ...sheetProps }) => {
 };
 
 const styles = StyleSheet.create({
+  // The iOS calendar needs 320 points, which is the whole width of a small phone.
+  picker: { alignItems: 'center', marginHorizontal: -spacing.page },
   quickRanges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

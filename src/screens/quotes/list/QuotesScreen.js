@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../common/Button';
 import EmptyState from '../../../common/EmptyState';
 import IconButton from '../../../common/IconButton';
 import Screen from '../../../common/Screen';
 import ScreenHeader from '../../../common/ScreenHeader';
+import NewQuoteButton from '../../../components/NewQuoteButton';
 import { useExportQuotes } from '../../../hooks/useQuoteActions';
 import { useQuotes } from '../../../hooks/useQuotes';
 import QuoteFilterBar from './QuoteFilterBar';
@@ -59,12 +59,7 @@ const QuotesScreen = ({ navigation }) => {
                 onPress={() => exportMutation.mutate(filters)}
               />
             )}
-            <Button
-              compact
-              icon="plus"
-              label={t('new_quote')}
-              onPress={handleNewQuote}
-            />
+            <NewQuoteButton onPress={handleNewQuote} />
           </>
         }
       >

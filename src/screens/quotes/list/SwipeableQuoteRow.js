@@ -1,6 +1,6 @@
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
 import ActionTile from '../../../common/ActionTile';
@@ -22,6 +22,7 @@ const SwipeableQuoteRow = ({
   onSwipeOpen,
 }) => {
   const { t } = useTranslation('quotes');
+  const { fontScale } = useWindowDimensions();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const actions = listRowActions(quote);
@@ -44,7 +45,7 @@ const SwipeableQuoteRow = ({
     <Row
       style={[
         styles.actions,
-        { width: actions.length * ACTION_WIDTH + spacing.sm },
+        { width: actions.length * ACTION_WIDTH * fontScale + spacing.sm },
       ]}
     >
       {isSwiped &&
