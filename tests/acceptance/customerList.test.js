@@ -207,34 +207,24 @@ describe('the customer form', () => {
   });
 
   it.each([
-    [
-      'Phone',
-      '+1 555.010.0142',
-      'Harbor Auto Body already has this phone number.',
-    ],
-    [
-      'Email',
-      ' PARTS@harbor.example',
-      'Harbor Auto Body already has this email.',
-    ],
-    [
-      'Phone',
-      '5550100199',
-      'Old Town Cycles (archived) already has this phone number.',
-    ],
+    ['Phone', '+1 555.010.0142', 'Same phone as Harbor Auto Body'],
+    ['Email', ' PARTS@harbor.example', 'Same email as Harbor Auto Body'],
+    ['Phone', '5550100199', 'Same phone as Old Town Cycles (archived)'],
   ])('recognizes %s typed as "%s"', async (label, text, expectedNotice) => {
     const { user } = await openNewCustomer();
 
     await fillFields(user, { [label]: text });
 
-    expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(`${expectedNotice}. Use instead`),
+    ).toBeOnTheScreen();
   });
 
   it('opens the matching customer in place of a new one', async () => {
     const { user } = await openNewCustomer();
 
     await fillFields(user, { Name: 'Dana', Phone: '555-010-0142' });
-    await pressButton(user, 'Use that customer');
+    await pressButton(user, /Use instead/);
 
     expect(
       await screen.findByRole('heading', { name: 'Harbor Auto Body' }),
@@ -247,6 +237,6 @@ describe('the customer form', () => {
     await fillFields(user, { Phone: '555-010-0142' });
     await advanceTime(1000);
 
-    expect(screen.queryByText(/already has this/)).not.toBeOnTheScreen();
+    expect(screen.queryByText('Same phone as')).not.toBeOnTheScreen();
   });
 });

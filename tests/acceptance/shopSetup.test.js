@@ -106,6 +106,17 @@ describe('Shop Setup', () => {
     });
   });
 
+  it('holds Continue until the picked logo is stored', async () => {
+    const { user, adapters } = await startSetup();
+    jest
+      .spyOn(adapters.images, 'saveResized')
+      .mockReturnValue(new Promise(() => {}));
+
+    await pressButton(user, 'Add logo');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
   it('explains a logo that cannot be read', async () => {
     const { user, adapters } = await startSetup();
     adapters.imagePicker.setOutcome('unreadable');

@@ -30,6 +30,7 @@ const BackupStatusRow = ({ status }) => {
   const isOnline = useIsOnline();
   const now = useNow(REFRESH_INTERVAL_MS);
   const state = getBackupState({ status, activity, isOnline });
+  const canRetry = isOnline ? Boolean(activity.error) : status.pendingCount > 0;
 
   return (
     <View style={styles.container}>
@@ -42,7 +43,7 @@ const BackupStatusRow = ({ status }) => {
           </AppText>
         </View>
       </Row>
-      {(status.pendingCount > 0 || state === 'failed') && (
+      {canRetry && (
         <Button
           label={t('common:retry')}
           icon="refresh"

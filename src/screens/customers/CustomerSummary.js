@@ -19,6 +19,7 @@ const TotalRow = ({ label, value, variant = 'title' }) => {
       role="group"
       aria-label={t('labeled_value', { label, value })}
       wrap
+      gap={0}
       style={styles.totalRow}
     >
       <AppText color={colors.textSecondary}>{label}</AppText>
@@ -51,6 +52,7 @@ const AcceptedTotals = ({ totals }) => {
           : t('accepted_total')
       }
       value={formatAmount(totalCents, currency)}
+      variant={totals.length > 1 ? 'header' : 'title'}
     />
   ));
 };
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
   avatar: { alignSelf: 'flex-start' },
   identity: { flex: 1 },
   badges: { marginTop: spacing.xs },
-  totalRow: { justifyContent: 'space-between', rowGap: 0 },
+  totalRow: { justifyContent: 'space-between', columnGap: spacing.sm },
 });
 
 export default CustomerSummary;

@@ -27,6 +27,7 @@ const CustomersEmptyState = ({
   if (filters.archived) {
     return (
       <EmptyState
+        compact
         icon="archive-outline"
         title={t('no_archived_title')}
         message={t('no_archived_message')}

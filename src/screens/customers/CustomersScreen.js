@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import Row from '../../common/Row';
 import Screen from '../../common/Screen';
 import ScreenHeader from '../../common/ScreenHeader';
 import SearchField from '../../common/SearchField';
+import OfflineNotice from '../../components/OfflineNotice';
 import { useCustomers } from '../../hooks/useCustomers';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
@@ -23,6 +25,8 @@ const renderCustomer = ({ item }) => <CustomerCard customer={item} />;
 const CustomersScreen = ({ navigation }) => {
   const { t } = useTranslation('customers');
   const isNarrow = useIsNarrowLayout();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [filters, setFilters] = useState(ACTIVE_FILTERS);
   const customersQuery = useCustomers(filters);
   const hasArchivedCustomers = useCustomers(ARCHIVED_FILTERS).data?.length > 0;
@@ -34,7 +38,11 @@ const CustomersScreen = ({ navigation }) => {
     !customersQuery.isPlaceholderData &&
     customersQuery.data?.length === 0;
 
-  const updateFilters = changes => setFilters({ ...filters, ...changes });
+  const updateFilters = changes => {
+    setFilters({ ...filters, ...changes });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
   const handleAddCustomer = () => navigation.navigate('CustomerEdit');
 
   return (
@@ -79,10 +87,11 @@ const CustomersScreen = ({ navigation }) => {
         )}
       </ScreenHeader>
       <PagedList
-        key={JSON.stringify(filters)}
+        ref={listRef}
         aria-label={t('list_label')}
         query={customersQuery}
         renderItem={renderCustomer}
+        ListHeaderComponent={<OfflineNotice style={styles.notice} />}
         ListEmptyComponent={
           customersQuery.isPlaceholderData && !filters.searchText ? null : (
             <CustomersEmptyState
@@ -99,6 +108,7 @@ const CustomersScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
   chips: { marginTop: -spacing.xs },
 });
 

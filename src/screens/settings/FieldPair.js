@@ -5,17 +5,21 @@ import Row from '../../common/Row';
 import { spacing } from '../../theme';
 
 const MIN_COLUMN_WIDTH = 116;
+const FIELD_PADDING_WIDTH = 32;
+const CHARACTER_WIDTH = 9;
 
-/** Two fields side by side, or stacked when large text would wrap their labels. */
-const FieldPair = ({ children }) => {
+/** Two fields side by side, or stacked when a column would not hold a label or `characterCount` characters. */
+const FieldPair = ({ characterCount = 0, children }) => {
   const { fontScale } = useWindowDimensions();
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    FIELD_PADDING_WIDTH + characterCount * CHARACTER_WIDTH,
+  );
 
   return (
     <Row wrap gap={spacing.md} align="flex-start">
       {Children.map(children, child => (
-        <View
-          style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
-        >
+        <View style={[styles.column, { flexBasis: columnWidth * fontScale }]}>
           {child}
         </View>
       ))}

@@ -16,16 +16,12 @@ const NEWER_RECORD = { recordCount: 1, schemaVersion: 99 };
 
 const getBackupSwitch = page => page.getByRole('switch');
 
-const defineRestoreScene = (
-  name,
-  expectedText,
-  { settings, ...seedArgument },
-) => ({
+const defineRestoreScene = (name, expectedText, { settings, records }) => ({
   name: `restore-${name}`,
   start: 'newAccount',
   settings,
-  seed: seedIncomingRecords,
-  seedArgument: { isNewPhone: true, ...seedArgument },
+  seed: records && seedIncomingRecords,
+  seedArgument: records,
   run: ({ page }) => waitForText(page, expectedText),
 });
 
@@ -47,15 +43,16 @@ module.exports = [
   defineRestoreScene('checking', 'Opening your account', {
     settings: { serverDelayMs: 600000 },
   }),
-  defineRestoreScene('progress', '42% restored', PARTIAL_DOWNLOAD),
+  defineRestoreScene('progress', '42% restored', { records: PARTIAL_DOWNLOAD }),
   defineRestoreScene('failed', 'Paused at 42%', {
-    ...PARTIAL_DOWNLOAD,
-    laterStatus: 500,
+    records: { ...PARTIAL_DOWNLOAD, laterStatus: 500 },
   }),
   defineRestoreScene('offline', 'You’re offline', {
     settings: { isOnline: false },
   }),
-  defineRestoreScene('outdated', 'Update Coatbook to continue', NEWER_RECORD),
+  defineRestoreScene('outdated', 'Update Coatbook to continue', {
+    records: NEWER_RECORD,
+  }),
 
   defineWaitingScene('offline', 'Backup continues', { isOnline: false }),
   defineWaitingScene('syncing', 'Backing up now', { serverDelayMs: 600000 }),

@@ -76,6 +76,6 @@ module.exports = [
     await clickButton(page, 'New customer');
     await getField(page, 'Name').fill('Dana');
     await getField(page, 'Phone').fill('555-010-0142');
-    await waitForText(page, 'Use that customer');
+    await waitForText(page, 'Use instead');
   }),
 ];

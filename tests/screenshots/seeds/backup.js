@@ -2,28 +2,16 @@
 
 /**
  * Makes the app's first pull return `recordCount` records. When `remainingCount` is positive,
- * later pulls never respond, or fail with `laterStatus`. `isNewPhone` makes that pull a restore.
+ * later pulls never respond, or fail with `laterStatus`.
  */
 const seedIncomingRecords = async (
-  { services, adapters: { transport } },
-  {
-    isNewPhone,
-    recordCount = 0,
-    remainingCount = 0,
-    schemaVersion = 1,
-    laterStatus,
-  },
+  session,
+  { recordCount, remainingCount = 0, schemaVersion = 1, laterStatus },
 ) => {
-  await services.syncService.syncNow();
-  services.syncService.stop();
-  if (isNewPhone) {
-    await services.database.write(sql =>
-      sql.execute('DELETE FROM device_settings'),
-    );
-  }
-  if (recordCount === 0) {
-    return;
-  }
+  const {
+    adapters: { transport },
+    settings,
+  } = await window.previewReady;
   const cursor = 1000;
   const records = Array.from({ length: recordCount }, (_, index) => ({
     kind: 'quote',
@@ -53,14 +41,15 @@ const seedIncomingRecords = async (
       return { status: 200, data: { ...page, records: [] }, config };
     }
     if (laterStatus) {
-      (await window.previewReady).settings.set({ serverStatus: laterStatus });
+      settings.set({ serverStatus: laterStatus });
       return httpAdapter(config);
     }
     return new Promise(() => {});
   };
 };
 
-const seedQuotaError = ({ adapters: { transport } }) => {
+const seedQuotaError = async () => {
+  const { transport } = (await window.previewReady).adapters;
   const { httpAdapter } = transport;
   transport.httpAdapter = config =>
     httpAdapter(config).catch(error => {

@@ -36,47 +36,45 @@ const MinimumScopeField = ({ control }) => {
   );
 };
 
-const RateCards = ({ control, schema, numberFormat, onFocusField }) => {
+const RateCards = ({
+  control,
+  schema,
+  defaultValues,
+  numberFormat,
+  onFocusField,
+}) => {
   const { t } = useTranslation('settings');
   const fieldProps = { control, schema, numberFormat, onFocusField };
   const amountProps = {
     ...fieldProps,
     prefix: getCurrencySymbol(numberFormat.currency, numberFormat.locale),
   };
+  const longestTextLength = Math.max(
+    ...Object.values(defaultValues).map(value => String(value).length),
+  );
+
+  const renderAmountPair = (firstName, secondName) => (
+    <FieldPair characterCount={amountProps.prefix.length + longestTextLength}>
+      <RateField name={firstName} {...amountProps} />
+      <RateField name={secondName} {...amountProps} />
+    </FieldPair>
+  );
 
   return (
     <>
       <Card title={t('wheel_base_prices')}>
-        <FieldPair>
-          <RateField name="upTo15" {...amountProps} />
-          <RateField name="upTo18" {...amountProps} />
-        </FieldPair>
-        <FieldPair>
-          <RateField name="upTo20" {...amountProps} />
-          <RateField name="over20" {...amountProps} />
-        </FieldPair>
+        {renderAmountPair('upTo15', 'upTo18')}
+        {renderAmountPair('upTo20', 'over20')}
       </Card>
       <Card title={t('section_surcharges')}>
-        <FieldPair>
-          <RateField name="spokes" {...amountProps} />
-          <RateField name="lip" {...amountProps} />
-        </FieldPair>
-        <FieldPair>
-          <RateField name="barrel" {...amountProps} />
-          <RateField name="face" {...amountProps} />
-        </FieldPair>
+        {renderAmountPair('spokes', 'lip')}
+        {renderAmountPair('barrel', 'face')}
       </Card>
       <Card title={t('wheel_extras')}>
-        <FieldPair>
-          <RateField name="stageExtraCents" {...amountProps} />
-          <RateField name="strippingPerWheelCents" {...amountProps} />
-        </FieldPair>
+        {renderAmountPair('stageExtraCents', 'strippingPerWheelCents')}
       </Card>
       <Card title={t('part_rates')}>
-        <FieldPair>
-          <RateField name="partPerSqFtCents" {...amountProps} />
-          <RateField name="blastPerSqFtCents" {...amountProps} />
-        </FieldPair>
+        {renderAmountPair('partPerSqFtCents', 'blastPerSqFtCents')}
         <RateField
           name="coatMultiplier"
           explainValue={explainCoatMultiplier}

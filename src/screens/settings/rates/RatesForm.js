@@ -78,6 +78,7 @@ const RatesForm = ({
       <RateCards
         control={control}
         schema={schema}
+        defaultValues={defaultValues}
         numberFormat={numberFormat}
         onFocusField={setExampleFieldName}
       />

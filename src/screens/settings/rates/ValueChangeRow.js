@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../../common/AppText';
 import Row from '../../../common/Row';
-import { colors } from '../../../theme';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
+import { colors, spacing } from '../../../theme';
 
 /** A labeled value, with `previousValue` struck through beside it when that differs. */
 const ValueChangeRow = ({ label, value, previousValue = value }) => {
   const { t } = useTranslation('settings');
+  const isNarrow = useIsNarrowLayout();
   const isChanged = previousValue !== value;
 
   return (
@@ -20,10 +22,14 @@ const ValueChangeRow = ({ label, value, previousValue = value }) => {
         previousValue,
       })}
     >
-      <AppText color={colors.textSecondary} style={styles.label}>
+      <AppText
+        variant={isNarrow ? 'secondary' : 'body'}
+        color={colors.textSecondary}
+        style={styles.label}
+      >
         {label}
       </AppText>
-      <Row wrap style={styles.values}>
+      <Row wrap gap={0} style={styles.values}>
         {isChanged && (
           <AppText variant="secondary" tabular style={styles.previousValue}>
             {previousValue}
@@ -39,7 +45,11 @@ const ValueChangeRow = ({ label, value, previousValue = value }) => {
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  values: { maxWidth: '60%', justifyContent: 'flex-end', rowGap: 0 },
+  values: {
+    maxWidth: '60%',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   previousValue: { textDecorationLine: 'line-through' },
 });
 

@@ -19,6 +19,7 @@ import {
 import { useBackupStatus } from '../../../hooks/useBackup';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsImportingLogo } from '../../../hooks/useLogoImport';
 import { useSession } from '../../../hooks/useSession';
 import { useShop } from '../../../hooks/useShop';
 import BackupSwitch from '../../backup/BackupSwitch';
@@ -32,6 +33,7 @@ const ShopSetupForm = ({ savedShop, backupStatus, header }) => {
   const { account } = useSession();
   const { shopService, syncService } = useAccountServices();
   const { locale } = useFormatters();
+  const isImportingLogo = useIsImportingLogo();
   const schema = useMemo(() => createShopSetupSchema(locale), [locale]);
   const shop = savedShop ?? {
     ...createDefaultShop(adapters.locale.getCurrency()),
@@ -68,7 +70,7 @@ const ShopSetupForm = ({ savedShop, backupStatus, header }) => {
         <Button
           label={t('continue')}
           trailingIcon="arrow-right"
-          busy={form.isSubmitting}
+          busy={form.isSubmitting || isImportingLogo}
           onPress={form.submitForm}
         />
       }

@@ -1,33 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import IconButton from '../../../common/IconButton';
 import ListRow from '../../../common/ListRow';
 import Notice from '../../../common/Notice';
 import Row from '../../../common/Row';
-import { useAccountServices } from '../../../context/AccountProvider';
 import { getErrorMessage } from '../../../domain/errors';
-import { usePickImage } from '../../../hooks/usePhotos';
+import { useLogoImport } from '../../../hooks/useLogoImport';
 import ShopLogo from './ShopLogo';
 
 const LogoField = ({ control }) => {
   const { t } = useTranslation('settings');
-  const { photoService } = useAccountServices();
-  const pickImage = usePickImage();
   const { field } = useController({ control, name: 'logo' });
   const label = t(field.value ? 'change_logo' : 'add_logo');
-
-  const logoImport = useMutation({
-    mutationFn: async () => {
-      Keyboard.dismiss();
-      const image = await pickImage();
-      if (image) {
-        field.onChange(await photoService.importLogo(image.uri));
-      }
-    },
-  });
+  const logoImport = useLogoImport(field.onChange);
 
   // The error is inline because iOS drops a dialog shown while the picker is still closing.
   return (

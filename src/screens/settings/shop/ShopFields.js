@@ -27,6 +27,7 @@ const ShopFields = ({ form, schema, currencyChangedHint }) => {
           control={control}
           name="name"
           label={t('shop_name')}
+          placeholder={t('shop_name_placeholder')}
           autoCapitalize="words"
           autoCorrect={false}
           textContentType="organizationName"

@@ -15,6 +15,7 @@ import {
 } from '../../../domain/validation/shopSchema';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsImportingLogo } from '../../../hooks/useLogoImport';
 import { useShop } from '../../../hooks/useShop';
 import ShopFields from './ShopFields';
 
@@ -24,6 +25,7 @@ const ShopProfileForm = ({ shop, header }) => {
   const { showToast } = useToast();
   const { shopService } = useAccountServices();
   const { locale } = useFormatters();
+  const isImportingLogo = useIsImportingLogo();
   const schema = useMemo(() => createShopSchema(locale), [locale]);
 
   const handleSaved = (savedShop, changes) => {
@@ -48,7 +50,7 @@ const ShopProfileForm = ({ shop, header }) => {
       footer={
         <Button
           label={t('save')}
-          busy={form.isSubmitting}
+          busy={form.isSubmitting || isImportingLogo}
           onPress={form.isDirty ? form.submitForm : navigation.goBack}
         />
       }
