@@ -6,10 +6,11 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { colors, radii, spacing } from '../theme';
 import ColorDot from './ColorDot';
 
-const FOUR_COLUMN_MIN_WIDTH = 280;
+const FIVE_COLUMN_MIN_WIDTH = 375;
+const FOUR_COLUMN_MIN_WIDTH = 296;
 
 const useColumnCount = () => {
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(FIVE_COLUMN_MIN_WIDTH);
   const isVeryNarrow = useIsNarrowLayout(FOUR_COLUMN_MIN_WIDTH);
   if (isVeryNarrow) {
     return 3;
@@ -64,7 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   selectedRing: { borderColor: colors.primary },
-  name: { alignSelf: 'stretch' },
+  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xxs },
 });
 
 export default SwatchGrid;

@@ -63,6 +63,7 @@ const seedLongValues = async ({
   buildWheelLine,
   buildPartLine,
   buildFixedLine,
+  importSamplePhoto,
 }) => {
   await services.shopService.saveShop({ taxRatePct: 8.875 });
   await seedQuote(services, {
@@ -75,6 +76,7 @@ const seedLongValues = async ({
     adjustmentNote: 'Weekend work to meet the site deadline',
     depositPct: 50,
     note: 'Ready in 15 working days.\nWe deliver to the site in two loads.',
+    photos: [{ ...(await importSamplePhoto()), lineItemId: null }],
     lineItems: [
       buildPartLine({
         description:

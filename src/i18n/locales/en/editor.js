@@ -20,7 +20,7 @@ export default {
     'Your last changes couldn’t be saved. They’ll be lost when Coatbook closes.',
   leave_unsaved_confirm: 'Leave anyway',
   invalid_text_title: 'Discard what you typed?',
-  invalid_text_message: 'One field can’t be saved as it is. {{reason}}',
+  invalid_text_message: 'It can’t be saved as it is. {{reason}}',
 
   locked_title_sent: '{{number}} has been sent',
   locked_title_accepted: '{{number}} has been accepted',

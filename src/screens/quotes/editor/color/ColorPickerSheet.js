@@ -88,7 +88,8 @@ const ColorPickerSheet = ({
       fullHeight
       scrollable={false}
       footer={
-        onRemove && (
+        onRemove &&
+        searchText === '' && (
           <Button
             variant="neutral"
             compact

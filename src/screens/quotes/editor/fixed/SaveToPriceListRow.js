@@ -41,6 +41,7 @@ const SaveToPriceListRow = ({ lineItem, currency, hasInvalidText }) => {
         icon="playlist-plus"
         title={t('save_to_price_list')}
         subtitle={t('save_to_price_list_hint')}
+        trailing={null}
         busy={saveItem.isPending}
         onPress={() => saveItem.mutate(getPriceListFields(lineItem))}
       />
@@ -66,6 +67,7 @@ const SaveToPriceListRow = ({ lineItem, currency, hasInvalidText }) => {
       icon="playlist-edit"
       title={t('update_price_list')}
       subtitle={listedPriceText}
+      trailing={null}
       busy={saveItem.isPending}
       onPress={() => saveItem.mutate({ id: listedItem.id, unitPriceCents })}
     />

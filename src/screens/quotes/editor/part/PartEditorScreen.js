@@ -8,6 +8,8 @@ import ListCard from '../../../../common/ListCard';
 import Stepper from '../../../../common/Stepper';
 import SwitchRow from '../../../../common/SwitchRow';
 import { COAT_RANGE } from '../../../../domain/limits';
+import { isLineItemPriced } from '../../../../domain/lineItems';
+import { formatPartArea, joinDetails } from '../../../../domain/lineItemText';
 import {
   createPartForm,
   getPartSizeMode,
@@ -41,10 +43,15 @@ const PartEditor = ({ line }) => {
     initialValues: { ...storedValues, sizeMode: getPartSizeMode(part) },
     onSave: ({ sizeMode, ...fields }) => setFields(fields),
   });
+  // The keyboard covers the area under the size fields, but never the header.
+  const subtitle = joinDetails([
+    t('part_subtitle'),
+    isLineItemPriced(part) && formatPartArea(part, locale),
+  ]);
 
   return (
     <>
-      <LineItemLayout line={line} form={form} subtitle={t('part_subtitle')}>
+      <LineItemLayout line={line} form={form} subtitle={subtitle}>
         <Card style={styles.fields}>
           <FormTextField
             {...form.getFieldProps('description')}

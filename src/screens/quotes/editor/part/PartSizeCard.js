@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -26,6 +26,7 @@ const LENGTH_INPUT_PROPS = {
 
 const DimensionFields = ({ form }) => {
   const { t } = useTranslation('editor');
+  const { errors } = useFormState({ control: form.control });
 
   return (
     <View style={styles.dimensions}>
@@ -48,7 +49,9 @@ const DimensionFields = ({ form }) => {
           style={styles.dimension}
         />
       </Row>
-      <AppText variant="caption">{t('length_hint')}</AppText>
+      {!errors.lengthIn && !errors.widthIn && (
+        <AppText variant="caption">{t('length_hint')}</AppText>
+      )}
     </View>
   );
 };

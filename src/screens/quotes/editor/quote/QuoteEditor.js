@@ -38,14 +38,14 @@ const SHEETS = {
   note: NoteSheet,
 };
 
-const QuoteEditor = ({ draft, presetCustomerId, onOpenPreview }) => {
+const QuoteEditor = ({ draft, presetCustomerId }) => {
   const { t } = useTranslation('editor');
   const { quote, totals, updateQuote } = draft;
   const sheet = useActiveSheet();
   const { open: openSheet } = sheet;
   const customerId = usePresetCustomer(draft, presetCustomerId);
   const lineActions = useLineActions(draft, () => openSheet('priceList'));
-  const draftActions = useDraftActions(draft, onOpenPreview);
+  const draftActions = useDraftActions(draft);
 
   const handleSelectCustomer = customer =>
     updateQuote(current => setCustomer(current, customer));

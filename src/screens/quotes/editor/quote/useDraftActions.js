@@ -10,7 +10,7 @@ import {
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 /** The ways out of the quote editor. Each waits for pending changes, and reports when they fail. */
-export const useDraftActions = (draft, onOpenPreview) => {
+export const useDraftActions = draft => {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -48,7 +48,7 @@ export const useDraftActions = (draft, onOpenPreview) => {
   const openPreview = () => {
     // An Undo that is still on offer would change the quote under the preview.
     hideToast();
-    onOpenPreview();
+    navigation.navigate('QuotePreview', { quoteId: quote.id });
   };
 
   // Quote Detail below the editor could be showing the deleted draft.
