@@ -1,6 +1,8 @@
 import { buildWheelLine } from '../../dev/seed/lineItemBuilders';
+import { MAX_LINE_COUNT } from './limits';
 import { STARTER_RATES } from './rates';
 import {
+  applyScan,
   listScanChoices,
   listSelectedChoices,
   priceScanChoices,
@@ -64,5 +66,25 @@ describe('priceScanChoices', () => {
     });
 
     expect(priceScan(wheel).addedCentsBySection.lip).toBe(1500 + 3500);
+  });
+});
+
+describe('applyScan at the line limit', () => {
+  const lineItems = Array.from({ length: MAX_LINE_COUNT }, () =>
+    buildWheelLine(),
+  );
+
+  const scanWheel = wheel =>
+    applyScan(
+      { lineItems, photos: [] },
+      { wheel, sections: DETECTIONS, photo: { id: 'photo-1' } },
+    );
+
+  it('updates an existing line', () => {
+    expect(scanWheel(lineItems[0]).lineItems[0].sections).toHaveLength(2);
+  });
+
+  it('refuses a new line', () => {
+    expect(() => scanWheel(buildWheelLine())).toThrow('rules:too_many_lines');
   });
 });

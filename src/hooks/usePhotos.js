@@ -79,3 +79,11 @@ export const useAttachPhoto = (quoteId, lineItemId) => {
     },
   });
 };
+
+/** A mutation that stores an upright copy of the image at `{ uri }` and gives its photo reference. */
+export const useImportPhoto = () => {
+  const { photoService } = useAccountServices();
+  return useMutation({
+    mutationFn: ({ uri }) => photoService.importPhoto(uri),
+  });
+};

@@ -1,15 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useAccountServices } from '../context/AccountProvider';
 import { useAdapters } from '../context/ServicesProvider';
-
-/** A mutation that stores an upright copy of the image at `{ uri }` and gives its photo reference. */
-export const useImportPhoto = () => {
-  const { photoService } = useAccountServices();
-  return useMutation({
-    mutationFn: ({ uri }) => photoService.importPhoto(uri),
-  });
-};
 
 const getDetectionStatus = ({ isPending, isError, data }) => {
   if (isPending) {

@@ -30,7 +30,9 @@ describe('the camera', () => {
 
     await press(app.user, 'Scan wheel');
 
-    expect(await screen.findByText(/fit it in the circle/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Fit the wheel in the circle/),
+    ).toBeOnTheScreen();
     expect(request).toHaveBeenCalledTimes(1);
   });
 

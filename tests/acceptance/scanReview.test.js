@@ -20,6 +20,11 @@ import { getSection, scanGalleryPhoto } from '../support/scanDriver';
 import { seedPhotoQuote } from '../support/seedPhotoQuote';
 import { openSecondDevice, syncDevices } from '../support/syncDevices';
 
+const PHOTO_VIEWPORT = { width: 400, height: 400 };
+// In that viewport, the left side of the fixed detector's lip spans x = 36 to 59.
+const LIP_LOCATION = { locationX: 45, locationY: 200 };
+const CORNER_LOCATION = { locationX: 10, locationY: 10 };
+
 let app;
 
 const readSections = async () => (await readLineItems(app))[0].sections;
@@ -43,12 +48,12 @@ it('check 5: marks the confirmed sections of a new wheel line as detected', asyn
 });
 
 describe('a scan from the quote editor', () => {
-  const tapPhoto = async (locationX, locationY) => {
+  const tapPhoto = async location => {
     fireEvent(screen.getByLabelText('Your photo of the wheel'), 'layout', {
-      nativeEvent: { layout: { width: 400, height: 400 } },
+      nativeEvent: { layout: PHOTO_VIEWPORT },
     });
     const photo = await screen.findByTestId('scan-photo');
-    fireEvent(photo, 'pressIn', { nativeEvent: { locationX, locationY } });
+    fireEvent(photo, 'pressIn', { nativeEvent: location });
     fireEvent.press(photo);
   };
 
@@ -94,15 +99,15 @@ describe('a scan from the quote editor', () => {
   });
 
   it('toggles a section that is tapped on the photo', async () => {
-    await tapPhoto(45, 200);
+    await tapPhoto(LIP_LOCATION);
     expect(getSection('Lip')).not.toBeChecked();
 
-    await tapPhoto(45, 200);
+    await tapPhoto(LIP_LOCATION);
     expect(getSection('Lip')).toBeChecked();
   });
 
   it('ignores a tap outside the outlines', async () => {
-    await tapPhoto(10, 10);
+    await tapPhoto(CORNER_LOCATION);
 
     expect(await findButton('Use 2 sections')).toBeOnTheScreen();
   });

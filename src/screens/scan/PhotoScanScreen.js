@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import CameraCapture from '../../components/photos/CameraCapture';
 import { getErrorMessage } from '../../domain/errors';
-import { useImportPhoto } from '../../hooks/useSectionDetection';
+import { useImportPhoto } from '../../hooks/usePhotos';
 import LineItemGate from '../quotes/editor/line/LineItemGate';
 import { useLineItemDraft } from '../quotes/editor/line/useLineItemDraft';
 import FramingGuide from './FramingGuide';

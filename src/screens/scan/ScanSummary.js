@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import AppText from '../../common/AppText';
-import Row from '../../common/Row';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { spacing } from '../../theme';
 
-/** The outcome of the scan, beside the price of one wheel with the selected sections. */
+const MIN_TWO_COLUMN_WIDTH = 300;
+
+/** The outcome of the scan, and the price of one wheel with the selected sections. */
 const ScanSummary = ({ review }) => {
   const { t } = useTranslation('scan');
   const { formatAmount } = useFormatters();
+  const isStacked = useIsNarrowLayout(MIN_TWO_COLUMN_WIDTH);
   const { status, detectionCount, unitPriceCents, currency } = review;
   const title = t(`${status}_title`, { count: detectionCount });
   const price = formatAmount(unitPriceCents, currency);
@@ -19,8 +23,8 @@ const ScanSummary = ({ review }) => {
   }, [title]);
 
   return (
-    <Row align="flex-start">
-      <View style={styles.outcome}>
+    <View style={!isStacked && styles.columns}>
+      <View style={!isStacked && styles.outcomeColumn}>
         <AppText role="heading" variant="section">
           {title}
         </AppText>
@@ -30,20 +34,22 @@ const ScanSummary = ({ review }) => {
         accessible
         role="group"
         aria-label={t('unit_price_label', { price })}
-        style={styles.price}
+        style={isStacked ? styles.priceRow : styles.priceColumn}
       >
         <AppText variant="header" tabular>
           {price}
         </AppText>
         <AppText variant="secondary">{t('per_wheel')}</AppText>
       </View>
-    </Row>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  outcome: { flex: 1 },
-  price: { alignItems: 'flex-end' },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  outcomeColumn: { flex: 1 },
+  priceColumn: { alignItems: 'flex-end' },
+  priceRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });
 
 export default ScanSummary;

@@ -1,6 +1,6 @@
 export default {
   title: 'Scan wheel',
-  camera_hint: 'Face the wheel and fit it in the circle',
+  camera_hint: 'Fit the wheel in the circle',
   photo_label: 'Your photo of the wheel',
   retake: 'Retake',
   scan_again: 'Try again',
