@@ -72,6 +72,12 @@ module.exports = [
     },
   },
   {
+    name: 'backup-off',
+    seed: ({ services }) => services.syncService.setBackupEnabled(false),
+    run: ({ page }) => openTab(page, 'Settings'),
+    scrollTo: getBackupSwitch,
+  },
+  {
     name: 'backup-outdated',
     seed: seedIncomingRecords,
     seedArgument: NEWER_RECORD,

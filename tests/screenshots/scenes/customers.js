@@ -47,6 +47,9 @@ module.exports = [
   defineScene('none-archived', showArchived, {
     seed: ({ services, seedQuote }) => seedQuote(services),
   }),
+  defineScene('offline', page => waitForText(page, 'Westgate Motors'), {
+    settings: { isOnline: false },
+  }),
   defineStorageFaultScene('loading', { storageDelayMs: 600000 }),
   defineStorageFaultScene('error', { storageFailure: 'all' }),
 

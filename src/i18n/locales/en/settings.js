@@ -14,13 +14,14 @@ export default {
 
   setup_step: 'Step {{step}} of 2',
   shop_setup_title: 'Set up your shop',
+  shop_setup_title_short: 'Your shop',
   continue: 'Continue',
   shop_profile: 'Shop profile',
   shop_saved: 'Shop profile saved',
   shop_profile_note:
     'Quotes you already sent keep the details they went out with.',
   shop_name: 'Shop name',
-  shop_name_placeholder: 'As your customers know it',
+  shop_name_placeholder: 'Your business name',
   shop_name_required: 'Enter your shop’s name.',
   phone: 'Phone',
   email: 'Email',

@@ -35,7 +35,7 @@ const ValueChangeRow = ({ label, value, previousValue = value }) => {
             {previousValue}
           </AppText>
         )}
-        <AppText variant="bodyStrong" tabular>
+        <AppText variant="bodyStrong" tabular style={styles.value}>
           {value}
         </AppText>
       </Row>
@@ -48,8 +48,8 @@ const styles = StyleSheet.create({
   values: {
     maxWidth: '60%',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
   },
+  value: { marginLeft: spacing.sm },
   previousValue: { textDecorationLine: 'line-through' },
 });
 

@@ -19,11 +19,14 @@ import {
 import { useBackupStatus } from '../../../hooks/useBackup';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useIsImportingLogo } from '../../../hooks/useLogoImport';
 import { useSession } from '../../../hooks/useSession';
 import { useShop } from '../../../hooks/useShop';
 import BackupSwitch from '../../backup/BackupSwitch';
 import ShopFields from '../shop/ShopFields';
+
+const FULL_TITLE_MIN_WIDTH = 280;
 
 /** `savedShop` is null until the first Continue; Back from the rates step edits it. */
 const ShopSetupForm = ({ savedShop, backupStatus, header }) => {
@@ -89,9 +92,10 @@ const ShopSetupForm = ({ savedShop, backupStatus, header }) => {
 
 const ShopSetupScreen = () => {
   const { t } = useTranslation('settings');
+  const isNarrow = useIsNarrowLayout(FULL_TITLE_MIN_WIDTH);
   const header = (
     <ScreenHeader
-      title={t('shop_setup_title')}
+      title={t(isNarrow ? 'shop_setup_title_short' : 'shop_setup_title')}
       subtitle={t('setup_step', { step: 1 })}
       onBack={null}
     />
