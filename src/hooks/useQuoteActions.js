@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,20 +6,10 @@ import { useAccountServices } from '../context/AccountProvider';
 import { useDialog } from '../context/DialogProvider';
 import { useToast } from '../context/ToastProvider';
 import { formatQuoteNumber } from '../domain/quoteNumber';
+import { useDialogMutation } from './useDialogMutation';
 import { useFormatters } from './useFormatters';
 
 const REPRICED_TOAST_DURATION_MS = 8000;
-
-/** A mutation that shows its failure in the dialog. */
-export const useDialogMutation = options => {
-  const dialog = useDialog();
-  return useMutation({
-    onError: error => {
-      dialog.showError(error);
-    },
-    ...options,
-  });
-};
 
 /** `mutate(quoteId)` makes the copy and opens it in the editor. */
 export const useDuplicateQuote = () => {

@@ -6,8 +6,8 @@ import { useAdapters } from '../context/ServicesProvider';
 import { useToast } from '../context/ToastProvider';
 import { formatQuoteNumber } from '../domain/quoteNumber';
 import { getUndoRemainingMs } from '../domain/quoteStatus';
+import { useDialogMutation } from './useDialogMutation';
 import { DOUBLE_TAP_INTERVAL_MS } from './usePressGuard';
-import { useDialogMutation } from './useQuoteActions';
 
 // Each hook returns the `onPress` and `busy` props of the control that changes the status.
 

@@ -8,7 +8,7 @@ import Notice from '../../../common/Notice';
 import Row from '../../../common/Row';
 import { useAccountServices } from '../../../context/AccountProvider';
 import { useToast } from '../../../context/ToastProvider';
-import { useDialogMutation } from '../../../hooks/useQuoteActions';
+import { useDialogMutation } from '../../../hooks/useDialogMutation';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useShareQuote } from '../../../hooks/useShareQuote';
 

@@ -8,8 +8,8 @@ import {
   findPriceListMatch,
   getPriceListFields,
 } from '../../../../domain/priceList';
+import { useDialogMutation } from '../../../../hooks/useDialogMutation';
 import { usePriceList } from '../../../../hooks/usePriceList';
-import { useDialogMutation } from '../../../../hooks/useQuoteActions';
 import { useUnitPriceFormatter } from '../line/useUnitPriceFormatter';
 
 const SaveToPriceListRow = ({ lineItem, currency, hasInvalidText }) => {
