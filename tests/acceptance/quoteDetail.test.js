@@ -1,8 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildWheelLine } from '../../dev/seed/lineItemBuilders';
 import { STARTER_RATES } from '../../src/domain/rates';
-import { assignSameNumber, renderQuoteHistory } from '../support/quoteHistory';
+import {
+  assignSameNumber,
+  openQuoteDetail,
+  renderQuoteHistory,
+} from '../support/quoteHistory';
 import { writeTestImage } from '../support/testImages';
 
 const ACTION_NAMES = [
@@ -17,22 +21,12 @@ const ACTION_NAMES = [
 ];
 const CUSTOMER = { name: 'Harbor Auto Body', phone: '(555) 010-0142' };
 
-/** Opens the newest of `quotes`. */
-const openDetail = async (quotes, options) => {
-  const app = await renderQuoteHistory(quotes, options);
-  await app.press('Quotes', 'tab');
-  const [card] = await screen.findAllByRole('button', { name: /Q-0001/ });
-  await app.user.press(card);
-  await screen.findByRole('heading', { name: 'Quote Q-0001' });
-  return app;
-};
-
 const listActions = () =>
   ACTION_NAMES.filter(name => screen.queryByRole('button', { name }));
 
 describe('content', () => {
   it('shows the totals', async () => {
-    await openDetail([{ priceCents: 10000, adjustmentCents: -1000 }], {
+    await openQuoteDetail([{ priceCents: 10000, adjustmentCents: -1000 }], {
       shop: { taxRatePct: 8 },
     });
 
@@ -41,14 +35,14 @@ describe('content', () => {
   });
 
   it('dates the completed steps of the timeline', async () => {
-    await openDetail([{ status: 'sent', date: '2027-01-05' }]);
+    await openQuoteDetail([{ status: 'sent', date: '2027-01-05' }]);
 
     expect(screen.getByLabelText('Sent: Jan 5')).toBeOnTheScreen();
     expect(screen.getByLabelText('Accepted: Not yet')).toBeOnTheScreen();
   });
 
   it('shows the photos', async () => {
-    await openDetail([{}], {
+    await openQuoteDetail([{}], {
       afterSeed: async (
         { photoService, quoteService },
         [{ id }],
@@ -70,13 +64,13 @@ describe('content', () => {
   });
 
   it('says what an incomplete draft lacks', async () => {
-    await openDetail([{ customerId: null }]);
+    await openQuoteDetail([{ customerId: null }]);
 
     expect(screen.getByText('Choose a customer first.')).toBeOnTheScreen();
   });
 
   it('gives the name that a renamed customer was sent', async () => {
-    await openDetail([{ status: 'sent', customer: CUSTOMER }], {
+    await openQuoteDetail([{ status: 'sent', customer: CUSTOMER }], {
       afterSeed: ({ customerService }, [{ customerId }]) =>
         customerService.saveCustomer({
           id: customerId,
@@ -101,7 +95,7 @@ describe('content', () => {
   });
 
   it('explains a number that two quotes share', async () => {
-    await openDetail([{ status: 'sent' }, { status: 'sent' }], {
+    await openQuoteDetail([{ status: 'sent' }, { status: 'sent' }], {
       afterSeed: assignSameNumber,
     });
 
@@ -130,7 +124,7 @@ describe('actions', () => {
     ],
     ['an accepted quote', { status: 'accepted' }, ['Share again', 'Duplicate']],
   ])('offers only what %s allows', async (_title, quote, expectedActions) => {
-    await openDetail([quote]);
+    await openQuoteDetail([quote]);
 
     expect(listActions()).toEqual(expectedActions);
   });
@@ -141,7 +135,7 @@ describe('actions', () => {
   ])(
     'opens the screen behind %s',
     async (actionName, status, expectedButtonName) => {
-      const { press } = await openDetail([{ status }]);
+      const { press } = await openQuoteDetail([{ status }]);
 
       await press(actionName);
 
@@ -152,15 +146,31 @@ describe('actions', () => {
   );
 
   it('sets the validity date on Mark as sent', async () => {
-    const { press } = await openDetail([{}]);
+    const { press } = await openQuoteDetail([{}]);
 
     await press('Mark as sent');
 
     expect(await screen.findByText(/Valid until Feb 14/)).toBeOnTheScreen();
   });
 
+  it('ignores the second tap of a double tap on Mark as sent', async () => {
+    const { advanceTime } = await openQuoteDetail([{}]);
+    const pressAt = async (name, timeStamp) =>
+      fireEvent.press(await screen.findByRole('button', { name }), {
+        timeStamp,
+      });
+
+    await pressAt('Mark as sent', 1000);
+    await pressAt('Share again', 1150);
+    await advanceTime(1000);
+
+    expect(
+      screen.getByRole('button', { name: 'Mark accepted' }),
+    ).toBeOnTheScreen();
+  });
+
   it('clears both dates on Revert to draft', async () => {
-    const { press } = await openDetail([{ status: 'sent' }]);
+    const { press } = await openQuoteDetail([{ status: 'sent' }]);
 
     await press('Revert to draft');
     await press('Revert');
@@ -170,7 +180,7 @@ describe('actions', () => {
   });
 
   it('reports a status change that could not be saved', async () => {
-    const { adapters, press } = await openDetail([{ status: 'sent' }]);
+    const { adapters, press } = await openQuoteDetail([{ status: 'sent' }]);
     adapters.storageFaults.set({ failure: 'writes' });
 
     await press('Mark accepted');
@@ -179,7 +189,7 @@ describe('actions', () => {
   });
 
   it('says when a duplicate’s total differs', async () => {
-    const { press } = await openDetail(
+    const { press } = await openQuoteDetail(
       [{ status: 'sent', lineItems: [buildWheelLine()] }],
       {
         afterSeed: ({ rateService }) =>
@@ -195,7 +205,7 @@ describe('actions', () => {
   });
 
   it('returns to the list after deleting a draft', async () => {
-    const { press } = await openDetail([{}]);
+    const { press } = await openQuoteDetail([{}]);
 
     await press('Delete');
     await press('Delete draft');
@@ -213,7 +223,7 @@ describe('actions', () => {
   ])(
     'reaches the customer with %s',
     async (actionName, customer, expectedUrl) => {
-      const { adapters, press } = await openDetail([
+      const { adapters, press } = await openQuoteDetail([
         { status: 'sent', customer },
       ]);
 
@@ -224,59 +234,4 @@ describe('actions', () => {
       );
     },
   );
-});
-
-describe('Undo after Mark accepted', () => {
-  const acceptQuote = async () => {
-    const app = await openDetail([{ status: 'sent' }]);
-    await app.press('Mark accepted');
-    await screen.findByText('Undo (10)');
-    return app;
-  };
-
-  it('counts down', async () => {
-    const { advanceTime } = await acceptQuote();
-
-    await advanceTime(3000);
-
-    expect(screen.getByText('Undo (7)')).toBeOnTheScreen();
-  });
-
-  it('returns the quote to sent within 10 seconds', async () => {
-    const { advanceTime, press } = await acceptQuote();
-    await advanceTime(9000);
-
-    await press('Undo');
-
-    expect(await screen.findByLabelText('Accepted: Not yet')).toBeOnTheScreen();
-  });
-
-  it('ignores the second tap of a double tap', async () => {
-    const { advanceTime, press } = await acceptQuote();
-
-    await press('Undo');
-    await advanceTime(1000);
-
-    expect(screen.getByLabelText(/^Accepted: 10:00/)).toBeOnTheScreen();
-  });
-
-  it('is gone after 10 seconds', async () => {
-    const { advanceTime } = await acceptQuote();
-
-    await advanceTime(10000);
-
-    expect(
-      screen.queryByRole('button', { name: 'Undo' }),
-    ).not.toBeOnTheScreen();
-  });
-
-  it('is refused when 10 seconds passed while timers were suspended', async () => {
-    const { adapters, advanceTime, press } = await acceptQuote();
-    await advanceTime(1000);
-    adapters.clock.advance(60000);
-
-    await press('Undo');
-
-    expect(await screen.findByText(/first 10 seconds/)).toBeOnTheScreen();
-  });
 });

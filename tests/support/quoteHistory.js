@@ -35,6 +35,16 @@ export const renderQuoteHistory = async (
   return { ...app, press };
 };
 
+/** Renders the app on `quotes` and opens Q-0001 from the Quotes tab. */
+export const openQuoteDetail = async (quotes, options) => {
+  const app = await renderQuoteHistory(quotes, options);
+  await app.press('Quotes', 'tab');
+  const [card] = await screen.findAllByRole('button', { name: /Q-0001/ });
+  await app.user.press(card);
+  await screen.findByRole('heading', { name: 'Quote Q-0001' });
+  return app;
+};
+
 export const listQuoteCardNumbers = () =>
   screen
     .queryAllByText(/^Q-\d+ · /)

@@ -18,24 +18,19 @@ const QuoteActionTiles = ({ quote, customer, canSend }) => {
   const markSentAction = useMarkSentAction(quote);
   const isDraft = quote.status === 'draft';
 
+  // One element serves both actions, so its double-tap guard outlives the status change.
+  const sendTileProps = isDraft
+    ? { icon: 'send-check-outline', label: t('mark_sent'), ...markSentAction }
+    : {
+        icon: 'share-variant-outline',
+        label: t('share_again'),
+        onPress: () =>
+          navigation.navigate('QuotePreview', { quoteId: quote.id }),
+      };
+
   return (
     <Row>
-      {isDraft && canSend && (
-        <ActionTile
-          icon="send-check-outline"
-          label={t('mark_sent')}
-          {...markSentAction}
-        />
-      )}
-      {!isDraft && (
-        <ActionTile
-          icon="share-variant-outline"
-          label={t('share_again')}
-          onPress={() =>
-            navigation.navigate('QuotePreview', { quoteId: quote.id })
-          }
-        />
-      )}
+      {(!isDraft || canSend) && <ActionTile {...sendTileProps} />}
       <ActionTile
         icon="content-copy"
         label={t('duplicate')}
