@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildPartLine } from '../../dev/seed/lineItemBuilders';
 import {
@@ -114,6 +115,19 @@ describe('search and filters', () => {
     await press('Show quotes');
 
     await expectQuoteCards(['Q-0002', 'Q-0001']);
+  });
+
+  it('closes only Android’s dialog on a change, which iOS also reports for a month', async () => {
+    const { press } = await openList();
+    await press('Dates');
+    await press(/^From/);
+
+    fireEvent(screen.getByTestId('date-picker'), 'change', '2026-12-15');
+    await screen.findByLabelText('From: Dec 15, 2026');
+
+    expect(screen.queryAllByTestId('date-picker')).toHaveLength(
+      Platform.select({ ios: 1, android: 0 }),
+    );
   });
 
   it('keeps the range when the date picker is canceled', async () => {

@@ -27,14 +27,13 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
   }
 
   const isPeriodEmpty = Object.values(counts).every(count => count === 0);
+  const openQuotes = filters => navigation.navigate('Quotes', { filters });
 
   return (
     <>
       <StatusCounts
         counts={counts}
-        onPressStatus={status =>
-          navigation.navigate('Quotes', { status, fromDate, toDate })
-        }
+        onPressStatus={status => openQuotes({ status, fromDate, toDate })}
       />
       {otherCurrencies.map(({ currency, acceptedCents, sentCents }) => (
         <Notice
@@ -56,7 +55,7 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
             title={t(`empty_${period}`)}
             message={t('empty_period_message')}
             actionLabel={t('empty_period_action')}
-            onAction={() => navigation.navigate('Quotes', { status: null })}
+            onAction={() => openQuotes({})}
           />
         </Card>
       ) : (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import BottomSheet from '../../../common/BottomSheet';
 import Button from '../../../common/Button';
@@ -34,7 +34,10 @@ const CustomRange = ({ range, onChange }) => {
 
   const handlePick = date => {
     onChange(setRangeBound(range, picker.bound, date));
-    setPicker(null);
+    // The inline iOS calendar stays open, because its month and year wheels also report a change.
+    if (Platform.OS !== 'ios') {
+      setPicker(null);
+    }
   };
 
   const handleDismiss = () => {

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Chip from '../../../common/Chip';
+import IconButton from '../../../common/IconButton';
 import Row from '../../../common/Row';
 import SearchField from '../../../common/SearchField';
 import { formatDateRange } from '../../../domain/quoteListDates';
 import { QUOTE_STATUSES } from '../../../domain/quoteStatus';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useSheet } from '../../../hooks/useSheet';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
@@ -14,36 +16,51 @@ import DateRangeSheet from './DateRangeSheet';
 
 const STATUS_OPTIONS = [null, ...QUOTE_STATUSES];
 const CHIP_GAP = 6;
+// Below this width the status chips fill their row, so Dates moves beside the search field.
+const DATES_CHIP_MIN_WIDTH = 388;
+const FULL_PLACEHOLDER_MIN_WIDTH = 320;
 
 const QuoteFilterBar = ({ filters, onChange }) => {
-  const { searchText, status = null, fromDate = null, toDate = null } = filters;
+  const { searchText, status, fromDate, toDate } = filters;
   const { t } = useTranslation('quotes');
   const { locale } = useFormatters();
+  const hasDatesChip = !useIsNarrowLayout(DATES_CHIP_MIN_WIDTH);
+  const hasFullPlaceholder = !useIsNarrowLayout(FULL_PLACEHOLDER_MIN_WIDTH);
   const dateSheet = useSheet();
   const range = { fromDate, toDate };
   const rangeText = formatDateRange(range, useToday(), locale);
 
-  const handleOpenDates = () => {
-    Keyboard.dismiss();
-    dateSheet.open();
+  const datesButtonProps = {
+    icon: 'calendar-blank-outline',
+    label: t('dates'),
+    onPress: () => {
+      Keyboard.dismiss();
+      dateSheet.open();
+    },
   };
 
   return (
     <View style={styles.bar}>
-      <SearchField
-        label={t('search_label')}
-        placeholder={t('search_placeholder')}
-        value={searchText}
-        onChangeText={text => onChange({ searchText: text })}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
-        <Row role="radiogroup" aria-label={t('status_filter')} gap={CHIP_GAP}>
+      <Row>
+        <SearchField
+          label={t('search_label')}
+          placeholder={t(
+            hasFullPlaceholder ? 'search_placeholder' : 'search_label',
+          )}
+          value={searchText}
+          onChangeText={text => onChange({ searchText: text })}
+          style={styles.search}
+        />
+        {!hasDatesChip && <IconButton {...datesButtonProps} />}
+      </Row>
+      <Row wrap gap={0} style={[styles.chips, styles.filterRow]}>
+        <Row
+          wrap
+          role="radiogroup"
+          aria-label={t('status_filter')}
+          gap={0}
+          style={styles.chips}
+        >
           {STATUS_OPTIONS.map(option => (
             <Chip
               key={option}
@@ -53,14 +70,14 @@ const QuoteFilterBar = ({ filters, onChange }) => {
             />
           ))}
         </Row>
-        <Chip
-          role="button"
-          icon="calendar-blank-outline"
-          label={t('dates')}
-          selected={Boolean(rangeText)}
-          onPress={handleOpenDates}
-        />
-      </ScrollView>
+        {hasDatesChip && (
+          <Chip
+            role="button"
+            selected={Boolean(rangeText)}
+            {...datesButtonProps}
+          />
+        )}
+      </Row>
       {rangeText ? (
         <Chip
           label={rangeText}
@@ -77,8 +94,9 @@ const QuoteFilterBar = ({ filters, onChange }) => {
 
 const styles = StyleSheet.create({
   bar: { marginBottom: -spacing.xs },
-  chipScroller: { marginTop: spacing.sm, marginHorizontal: -spacing.page },
-  chips: { gap: CHIP_GAP, paddingHorizontal: spacing.page },
+  search: { flex: 1 },
+  filterRow: { marginTop: spacing.sm },
+  chips: { maxWidth: '100%', columnGap: CHIP_GAP },
   activeRange: { alignSelf: 'flex-start' },
 });
 

@@ -7,29 +7,19 @@ const NO_FILTERS = {
   fromDate: null,
   toDate: null,
 };
-const CLEARED_PARAMS = {
-  status: undefined,
-  fromDate: undefined,
-  toDate: undefined,
-};
 
-/** The list's filters. Route parameters, null included, replace all of them once and are then cleared. */
+/** The list's filters. The route parameter `filters` replaces all of them once and is then cleared. */
 export const useQuoteFilters = () => {
   const navigation = useNavigation();
-  const { status, fromDate, toDate } = useRoute().params ?? {};
-  const [filters, setFilters] = useState({
-    ...NO_FILTERS,
-    status,
-    fromDate,
-    toDate,
-  });
+  const routeFilters = useRoute().params?.filters;
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...routeFilters });
 
   useEffect(() => {
-    if ([status, fromDate, toDate].some(value => value !== undefined)) {
-      setFilters({ ...NO_FILTERS, status, fromDate, toDate });
-      navigation.setParams(CLEARED_PARAMS);
+    if (routeFilters) {
+      setFilters({ ...NO_FILTERS, ...routeFilters });
+      navigation.setParams({ filters: undefined });
     }
-  }, [fromDate, navigation, status, toDate]);
+  }, [navigation, routeFilters]);
 
   return {
     filters,
