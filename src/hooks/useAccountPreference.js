@@ -9,13 +9,13 @@ import { useSession } from './useSession';
 
 const QUERY_KEY = ['accountPreferences'];
 
-/** Like `useState`, but stored on this device for the signed-in account. */
+/** Like `useState`, but stored on this device for the signed-in account. The value is undefined while it loads. */
 export const useAccountPreference = (name, defaultValue) => {
   const { preferences } = useAdapters();
   const { account } = useSession();
   const queryClient = useQueryClient();
 
-  const { data: values } = useQuery({
+  const { data: values, isPending } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => readAccountPreferences(preferences, account.id),
     staleTime: Infinity,
@@ -25,15 +25,19 @@ export const useAccountPreference = (name, defaultValue) => {
   const { mutate: setValue } = useMutation({
     // Mutations in one scope run in order, so none overwrites another's value.
     scope: { id: 'accountPreferences' },
-    mutationFn: async value => {
-      const nextValues = {
-        ...(await readAccountPreferences(preferences, account.id)),
+    onMutate: value => {
+      queryClient.setQueryData(QUERY_KEY, current => ({
+        ...current,
         [name]: value,
-      };
-      queryClient.setQueryData(QUERY_KEY, nextValues);
-      await writeAccountPreferences(preferences, account.id, nextValues);
+      }));
     },
+    mutationFn: () =>
+      writeAccountPreferences(
+        preferences,
+        account.id,
+        queryClient.getQueryData(QUERY_KEY),
+      ),
   });
 
-  return [values?.[name] ?? defaultValue, setValue];
+  return [isPending ? undefined : values?.[name] ?? defaultValue, setValue];
 };

@@ -9,9 +9,7 @@ export const useDashboard = period => {
   return useDatabaseQuery(
     ['dashboard', period, useToday()],
     () => dashboardService.getDashboard(period),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { enabled: period !== undefined, placeholderData: keepPreviousData },
   );
 };
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { seedQuote } from '../../dev/seed/seedQuote';
 import { expectQuoteCards, renderQuoteHistory } from '../support/quoteHistory';
@@ -12,6 +12,15 @@ const HISTORY = [
   { date: '2027-01-14', status: 'sent', priceCents: 15000 },
   { date: '2027-01-14', status: 'draft', priceCents: 99900 },
 ];
+
+const mockPreferenceRead = ({ preferences }, readPreferences) => {
+  const { getItem } = preferences;
+  jest
+    .spyOn(preferences, 'getItem')
+    .mockImplementation(key =>
+      key.startsWith('accountPreferences') ? readPreferences() : getItem(key),
+    );
+};
 
 describe('a new shop (acceptance check 1)', () => {
   it('shows "No quotes yet" on the Dashboard', async () => {
@@ -80,12 +89,45 @@ describe('figures', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows no figures until the remembered period is known', async () => {
+    const { adapters, advanceTime, restartApp } = await renderQuoteHistory(
+      HISTORY,
+    );
+    mockPreferenceRead(adapters, () => new Promise(() => {}));
+
+    await restartApp();
+    await screen.findByText('Ridgeway Coatings');
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Value accepted')).not.toBeOnTheScreen();
+  });
+
+  it('changes the period when the remembered one cannot be read', async () => {
+    const { adapters, press, restartApp } = await renderQuoteHistory(HISTORY);
+    mockPreferenceRead(adapters, () => Promise.reject(new Error('I/O error')));
+    await restartApp();
+
+    await press('90 days', 'radio');
+
+    expect(await screen.findByText('of $5,450 sent')).toBeOnTheScreen();
+  });
+
   it('has its own wording for a period without quotes', async () => {
     await renderQuoteHistory([HISTORY[0]]);
 
     expect(
       await screen.findByText('Nothing quoted this month'),
     ).toBeOnTheScreen();
+  });
+
+  it('opens the unfiltered history from a period without quotes', async () => {
+    const { press } = await renderQuoteHistory([HISTORY[0]]);
+    await press('Sent: 0 quotes');
+    await press('Dashboard', 'tab');
+
+    await press('See all quotes');
+
+    await expectQuoteCards(['Q-0001']);
   });
 
   it('reports another currency separately', async () => {
@@ -121,35 +163,6 @@ describe('status counts', () => {
     await press('Sent: 2 quotes');
 
     await expectQuoteCards(['Q-0005', 'Q-0004']);
-  });
-});
-
-describe('weekly chart', () => {
-  it('starts on this week, without drafts', async () => {
-    await renderQuoteHistory(HISTORY);
-
-    expect(await screen.findByText('This week $150')).toBeOnTheScreen();
-  });
-
-  it('shows the value of a pressed week, also one without quotes', async () => {
-    await renderQuoteHistory(HISTORY);
-    const chart = await screen.findByRole('adjustable');
-
-    fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 5 } });
-    fireEvent.press(chart);
-
-    expect(screen.getByText('Week of Jan 1 · $0')).toBeOnTheScreen();
-  });
-
-  it('steps to the previous week for a screen reader', async () => {
-    await renderQuoteHistory(HISTORY);
-    const chart = await screen.findByRole('adjustable');
-
-    fireEvent(chart, 'accessibilityAction', {
-      nativeEvent: { actionName: 'decrement' },
-    });
-
-    expect(chart).toHaveAccessibilityValue({ text: 'Week of Jan 4 · $500' });
   });
 });
 

@@ -17,7 +17,7 @@ const WeekSelector = ({
   onSelectIndex,
 }) => {
   const { t } = useTranslation('dashboard');
-  const pressedIndexRef = useRef(selectedIndex);
+  const pressedIndexRef = useRef(null);
 
   const selectIndex = index => {
     if (index >= 0 && index < weekCount) {
@@ -27,6 +27,12 @@ const WeekSelector = ({
 
   const handlePressIn = ({ nativeEvent }) => {
     pressedIndexRef.current = Math.floor(nativeEvent.locationX / columnWidth);
+  };
+
+  // A screen reader's activation presses without a position.
+  const handlePress = () => {
+    selectIndex(pressedIndexRef.current ?? selectedIndex);
+    pressedIndexRef.current = null;
   };
 
   return (
@@ -43,7 +49,7 @@ const WeekSelector = ({
         selectIndex(selectedIndex + ACTION_STEPS[nativeEvent.actionName])
       }
       onPressIn={handlePressIn}
-      onPress={() => selectIndex(pressedIndexRef.current)}
+      onPress={handlePress}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../common/AppText';
 import Card from '../../common/Card';
+import { getWeekStart } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
@@ -13,7 +14,7 @@ const HORIZONTAL_INSET = 2 * (spacing.page + spacing.lg);
 const INLINE_HEADER_MIN_WIDTH = 385;
 
 const WeeklyChartCard = ({ dashboard }) => {
-  const { currency, fromDate, sentCents } = dashboard;
+  const { currency, fromDate, toDate, sentCents, otherCurrencies } = dashboard;
   const { t } = useTranslation('dashboard');
   const { formatDate, formatWholeAmount } = useFormatters();
   const { width } = useWindowDimensions();
@@ -28,8 +29,10 @@ const WeeklyChartCard = ({ dashboard }) => {
   const selectedWeek =
     weeks.find(week => week.startDate === selectedStartDate) ?? currentWeek;
 
+  const isCurrentWeekPartial = currentWeek.startDate !== getWeekStart(toDate);
+  const currentWeekKey = isCurrentWeekPartial ? 'since_date' : 'this_week';
   const selectedLabel = t(
-    selectedWeek === currentWeek ? 'this_week' : 'week_of',
+    selectedWeek === currentWeek ? currentWeekKey : 'week_of',
     {
       date: formatDate(selectedWeek.startDate, 'short'),
       amount: formatWholeAmount(selectedWeek.valueCents, currency),
@@ -60,7 +63,9 @@ const WeeklyChartCard = ({ dashboard }) => {
       />
       {sentCents === 0 && (
         <AppText variant="secondary" align="center">
-          {t('chart_empty')}
+          {otherCurrencies.length > 0
+            ? t('chart_empty_in_currency', { currency })
+            : t('chart_empty')}
         </AppText>
       )}
     </Card>

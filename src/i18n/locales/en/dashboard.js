@@ -17,11 +17,14 @@ export default {
     'Also in {{currency}}: {{accepted}} accepted of {{sent}} sent.',
   chart_title: 'Quoted each week',
   this_week: 'This week {{amount}}',
+  since_date: 'Since {{date}} · {{amount}}',
   week_of: 'Week of {{date}} · {{amount}}',
   axis_thousands: '{{value}}k',
   axis_millions: '{{value}}M',
   axis_billions: '{{value}}B',
   chart_empty: 'Send a quote and its value shows up here.',
+  chart_empty_in_currency:
+    'Send a quote in {{currency}} and its value shows up here.',
   empty_title: 'No quotes yet',
   empty_message:
     'Price a set of wheels or a part, and your numbers show up here.',
