@@ -1,3 +1,5 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import { useAccountServices } from '../context/AccountProvider';
 import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
 
@@ -23,10 +25,12 @@ export const useCustomer = (customerId = null) => {
   );
 };
 
-/** `contact`: phone, email, excludedId. */
+/** `contact`: phone, email, excludedId. The previous match stays while the next one loads. */
 export const useMatchingCustomer = contact => {
   const { customerService } = useAccountServices();
-  return useDatabaseQuery(['matchingCustomer', contact], () =>
-    customerService.findMatchingCustomer(contact),
+  return useDatabaseQuery(
+    ['matchingCustomer', contact],
+    () => customerService.findMatchingCustomer(contact),
+    { placeholderData: keepPreviousData },
   );
 };

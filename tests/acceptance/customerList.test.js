@@ -83,6 +83,15 @@ describe('the Customers tab', () => {
     expect(await screen.findByText('Westgate Motors')).toBeOnTheScreen();
   });
 
+  it('leads from a search without results to an archived match', async () => {
+    const { user } = await openCustomers();
+    await typeSearch(user, 'old town');
+
+    await pressButton(user, 'Show archived matches');
+
+    expect(await screen.findByText('Old Town Cycles')).toBeOnTheScreen();
+  });
+
   it('lists archived customers apart from active ones', async () => {
     const { user } = await openCustomers();
 
@@ -218,6 +227,17 @@ describe('the customer form', () => {
     expect(
       await screen.findByLabelText(`${expectedNotice}. Use instead`),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the phone match on screen while the email is typed', async () => {
+    const { user, adapters } = await openNewCustomer();
+    await fillFields(user, { Phone: '555-010-0142' });
+    await screen.findByText('Same phone as');
+    adapters.storageFaults.set({ delayMs: 500 });
+
+    await user.type(screen.getByLabelText('Email'), 'd');
+
+    expect(screen.getByText('Same phone as')).toBeOnTheScreen();
   });
 
   it('opens the matching customer in place of a new one', async () => {

@@ -12,6 +12,7 @@ import QueryScreen from '../../common/QueryScreen';
 import Row from '../../common/Row';
 import Screen from '../../common/Screen';
 import ScreenHeader from '../../common/ScreenHeader';
+import OfflineNotice from '../../components/OfflineNotice';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useSheet } from '../../hooks/useSheet';
 import ContactTiles from './ContactTiles';
@@ -63,6 +64,7 @@ const CustomerDetail = ({ customer }) => {
         }
       />
       <CustomerQuoteList customer={customer}>
+        <OfflineNotice />
         <CustomerSummary customer={customer} />
         <ContactTiles customer={customer} />
         {customer.notes ? (

@@ -6,14 +6,13 @@ import Card from '../../common/Card';
 import FormTextField from '../../common/FormTextField';
 import ListCard from '../../common/ListCard';
 import SwitchRow from '../../common/SwitchRow';
+import ContactFields from '../../components/ContactFields';
 import { spacing } from '../../theme';
 
 // Autofill is off because it offers the details of the phone's owner, not the customer's.
-const CustomerFields = ({
-  form: { control, getNextFieldProps },
-  autoFocus,
-}) => {
+const CustomerFields = ({ form, autoFocus }) => {
   const { t } = useTranslation('customers');
+  const { control, getNextFieldProps } = form;
   const { field: taxExemptField } = useController({
     control,
     name: 'taxExempt',
@@ -33,26 +32,7 @@ const CustomerFields = ({
           autoComplete="off"
           {...getNextFieldProps('phone')}
         />
-        <FormTextField
-          control={control}
-          name="phone"
-          label={t('phone')}
-          placeholder={t('optional')}
-          inputMode="tel"
-          autoComplete="off"
-          {...getNextFieldProps('email')}
-        />
-        <FormTextField
-          control={control}
-          name="email"
-          label={t('email')}
-          placeholder={t('optional')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="off"
-          {...getNextFieldProps('notes')}
-        />
+        <ContactFields form={form} nextFieldName="notes" />
         <FormTextField
           control={control}
           name="notes"

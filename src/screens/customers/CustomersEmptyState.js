@@ -4,13 +4,26 @@ import EmptyState from '../../common/EmptyState';
 
 const CustomersEmptyState = ({
   filters,
-  hasArchivedCustomers,
+  hasArchivedMatches,
   onChangeFilters,
   onAddCustomer,
 }) => {
   const { t } = useTranslation('customers');
+  const isSearching = filters.searchText.trim() !== '';
 
-  if (filters.searchText.trim()) {
+  if (isSearching && hasArchivedMatches) {
+    return (
+      <EmptyState
+        compact
+        icon="archive-outline"
+        title={t('archived_match_title')}
+        message={t('archived_match_message')}
+        actionLabel={t('archived_match_action')}
+        onAction={() => onChangeFilters({ archived: true })}
+      />
+    );
+  }
+  if (isSearching) {
     return (
       <EmptyState
         compact
@@ -20,7 +33,7 @@ const CustomersEmptyState = ({
           filters.archived ? 'no_results_archived' : 'no_results_active',
         )}
         actionLabel={t('no_results_action')}
-        onAction={() => onChangeFilters({ searchText: '' })}
+        onAction={() => onChangeFilters({ searchText: '', archived: false })}
       />
     );
   }
@@ -39,8 +52,8 @@ const CustomersEmptyState = ({
   return (
     <EmptyState
       illustration="customers"
-      title={t(hasArchivedCustomers ? 'no_active_title' : 'empty_title')}
-      message={t(hasArchivedCustomers ? 'no_active_message' : 'empty_message')}
+      title={t(hasArchivedMatches ? 'no_active_title' : 'empty_title')}
+      message={t(hasArchivedMatches ? 'no_active_message' : 'empty_message')}
       actionLabel={t('empty_action')}
       onAction={onAddCustomer}
     />

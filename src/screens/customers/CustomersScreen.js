@@ -17,8 +17,11 @@ import { spacing } from '../../theme';
 import CustomerCard from './CustomerCard';
 import CustomersEmptyState from './CustomersEmptyState';
 
-const ACTIVE_FILTERS = { searchText: '', archived: false };
-const ARCHIVED_FILTERS = { searchText: '', archived: true };
+const INITIAL_FILTERS = { searchText: '', archived: false };
+
+// Placeholder rows belong to the previous filters, so they say nothing about the current ones.
+const isResultEmpty = query =>
+  !query.isPlaceholderData && query.data?.length === 0;
 
 const renderCustomer = ({ item }) => <CustomerCard customer={item} />;
 
@@ -27,16 +30,14 @@ const CustomersScreen = ({ navigation }) => {
   const isNarrow = useIsNarrowLayout();
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const [filters, setFilters] = useState(ACTIVE_FILTERS);
+  const [filters, setFilters] = useState(INITIAL_FILTERS);
   const customersQuery = useCustomers(filters);
-  const hasArchivedCustomers = useCustomers(ARCHIVED_FILTERS).data?.length > 0;
-  // Placeholder rows belong to the previous filters, so they say nothing about the whole list.
+  const archivedQuery = useCustomers({ ...filters, archived: true });
   const hasNoCustomers =
     filters.searchText === '' &&
     !filters.archived &&
-    !hasArchivedCustomers &&
-    !customersQuery.isPlaceholderData &&
-    customersQuery.data?.length === 0;
+    isResultEmpty(customersQuery) &&
+    isResultEmpty(archivedQuery);
 
   const updateFilters = changes => {
     setFilters({ ...filters, ...changes });
@@ -96,7 +97,7 @@ const CustomersScreen = ({ navigation }) => {
           customersQuery.isPlaceholderData && !filters.searchText ? null : (
             <CustomersEmptyState
               filters={filters}
-              hasArchivedCustomers={hasArchivedCustomers}
+              hasArchivedMatches={archivedQuery.data?.length > 0}
               onChangeFilters={updateFilters}
               onAddCustomer={handleAddCustomer}
             />

@@ -21,9 +21,12 @@ export default {
     'Archive someone you no longer quote for. Their quotes are kept.',
   show_active: 'Show active customers',
   no_results_title: 'No matching customers',
-  no_results_active: 'Check the spelling, or look under Archived.',
+  no_results_active: 'Check the spelling, or try their phone number.',
   no_results_archived: 'Check the spelling, or look under Active.',
   no_results_action: 'Show all customers',
+  archived_match_title: 'Found under Archived',
+  archived_match_message: 'Only customers you archived match this search.',
+  archived_match_action: 'Show archived matches',
 
   edit_customer: 'Edit customer',
   name: 'Name',

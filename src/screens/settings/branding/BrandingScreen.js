@@ -9,6 +9,7 @@ import FormScreen from '../../../common/FormScreen';
 import FormTextField from '../../../common/FormTextField';
 import QueryScreen from '../../../common/QueryScreen';
 import ScreenHeader from '../../../common/ScreenHeader';
+import SwatchGrid from '../../../components/SwatchGrid';
 import { useAccountServices } from '../../../context/AccountProvider';
 import { useToast } from '../../../context/ToastProvider';
 import { ACCENT_COLORS } from '../../../domain/branding';
@@ -16,7 +17,6 @@ import { BRANDING_SCHEMA } from '../../../domain/validation/brandingSchema';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useCurrentRateSet } from '../../../hooks/useRates';
 import { useShop } from '../../../hooks/useShop';
-import SwatchGrid from '../../../components/SwatchGrid';
 import BrandingSample from './BrandingSample';
 
 const AccentColorField = ({ control }) => {

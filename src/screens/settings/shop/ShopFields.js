@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../common/Card';
 import Divider from '../../../common/Divider';
 import FormTextField from '../../../common/FormTextField';
+import ContactFields from '../../../components/ContactFields';
 import { createBlurFormatter } from '../../../domain/validation/fields';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
@@ -33,25 +34,7 @@ const ShopFields = ({ form, schema, currencyChangedHint }) => {
           textContentType="organizationName"
           {...getNextFieldProps('phone')}
         />
-        <FormTextField
-          control={control}
-          name="phone"
-          label={t('phone')}
-          placeholder={t('optional')}
-          inputMode="tel"
-          autoComplete="tel"
-          {...getNextFieldProps('email')}
-        />
-        <FormTextField
-          control={control}
-          name="email"
-          label={t('email')}
-          placeholder={t('optional')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="email"
-        />
+        <ContactFields form={form} autofill />
       </Card>
       <Card title={t('quote_defaults')}>
         <CurrencyField control={control} changedHint={currencyChangedHint} />
