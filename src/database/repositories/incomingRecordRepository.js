@@ -23,6 +23,11 @@ export const countIncomingRecords = async sql => {
   return recordCount;
 };
 
+export const listIncomingKinds = async sql =>
+  (await sql.execute('SELECT DISTINCT kind FROM incoming_records')).map(
+    ({ kind }) => kind,
+  );
+
 /** Each record comes with `localChange`: this phone's unsent change to it, or null. */
 export const listIncomingRecords = async (
   sql,

@@ -9,6 +9,7 @@ import {
 import {
   countIncomingRecords,
   deleteIncomingRecords,
+  listIncomingKinds,
   listIncomingRecords,
 } from '../../database/repositories/incomingRecordRepository';
 import { markPhotosPending } from '../../database/repositories/photoReferenceRepository';
@@ -129,6 +130,8 @@ export const applyRecords = async ({
   reportProgress,
 }) => {
   const totalCount = await database.read(countIncomingRecords);
+  // Even an empty transaction makes the screen read again, so absent kinds get none.
+  const kinds = await database.read(listIncomingKinds);
   let completedCount = 0;
 
   const applyNextBatch = (type, afterId) =>
@@ -147,9 +150,9 @@ export const applyRecords = async ({
       return records;
     });
 
-  for (const type of RECORD_TYPES) {
+  for (const type of RECORD_TYPES.filter(({ kind }) => kinds.includes(kind))) {
     let afterId = '';
-    while (afterId !== null && completedCount < totalCount) {
+    while (afterId !== null) {
       if (isCanceled()) {
         return;
       }
