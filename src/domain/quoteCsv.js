@@ -8,6 +8,7 @@ import { formatQuoteNumber } from './quoteNumber';
 
 // Without the byte order mark, Excel reads UTF-8 as a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
+const ROW_SEPARATOR = '\r\n';
 // Text that a spreadsheet would evaluate. A negative amount is a number and stays one.
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;
 
@@ -31,18 +32,26 @@ const buildRow = (quote, locale) => {
   };
 };
 
-/** `quotes` are one or more list rows. Where decimals take a comma, spreadsheets expect semicolons. */
-export const buildQuotesCsv = (quotes, locale) => {
+/**
+ * The text for one page of list rows; the pages' texts together are the file.
+ * Where decimals take a comma, spreadsheets expect semicolons.
+ */
+export const buildCsvPage = (quotes, { locale, isFirstPage }) => {
   const rows = quotes.map(quote => buildRow(quote, locale));
   const fields = Object.keys(rows[0]).map(column =>
     t(`document:csv_${column}`),
   );
   const delimiter = formatDecimal(0.5, locale).includes(',') ? ';' : ',';
   return (
-    BYTE_ORDER_MARK +
+    (isFirstPage ? BYTE_ORDER_MARK : ROW_SEPARATOR) +
     Papa.unparse(
       { fields, data: rows.map(Object.values) },
-      { delimiter, escapeFormulae: FORMULA_PATTERN },
+      {
+        delimiter,
+        newline: ROW_SEPARATOR,
+        header: isFirstPage,
+        escapeFormulae: FORMULA_PATTERN,
+      },
     )
   );
 };

@@ -4,13 +4,14 @@ import { getToday } from '../domain/calendar';
 import { calculateImageSize } from '../domain/documentLayout';
 import { UserError } from '../domain/errors';
 import { findSendError } from '../domain/quote';
-import { buildQuotesCsv } from '../domain/quoteCsv';
+import { buildCsvPage } from '../domain/quoteCsv';
 import { buildQuoteDocument } from '../domain/quoteDocument';
 import { getShareDirectoryUri } from './accountStorage';
 import { createPdfExporter } from './pdfExporter';
 import { assertQuoteExists } from './quoteRecords';
 
-const EXPORT_PAGE_SIZE = 1000;
+// Each page is formatted before the next is read, so the app handles taps in between.
+const EXPORT_PAGE_SIZE = 200;
 
 export const createShareService = ({
   adapters,
@@ -103,21 +104,26 @@ export const createShareService = ({
     });
 
   const shareQuotesCsv = async filters => {
-    const quotes = [];
+    let csvText = '';
     let cursor = null;
     do {
       const page = await quoteService.listQuotes(filters, {
         cursor,
         limit: EXPORT_PAGE_SIZE,
       });
-      quotes.push(...page.items);
+      if (page.items.length > 0) {
+        csvText += buildCsvPage(page.items, {
+          locale: locale.getLocale(),
+          isFirstPage: cursor === null,
+        });
+      }
       cursor = page.nextCursor;
     } while (cursor);
-    if (quotes.length === 0) {
+    if (csvText === '') {
       throw new UserError('document:nothing_to_export');
     }
     const uri = await prepareFileUri(`Quotes-${getToday(clock)}.csv`);
-    await files.writeText(uri, buildQuotesCsv(quotes, locale.getLocale()));
+    await files.writeText(uri, csvText);
     await share.open({ uri, mimeType: 'text/csv' });
   };
 
