@@ -52,7 +52,10 @@ const writeRows = async (sql, table, rows, buildConflictClause) => {
   }
 };
 
-/** Inserts `rows`, whose camelCase keys name the columns, and updates those that already exist. */
+/**
+ * Inserts `rows`, whose camelCase keys name the columns, and updates those that already exist.
+ * The update leaves out `id`: assigning it makes SQLite search every table that refers to the row.
+ */
 export const upsertRows = (sql, table, rows) =>
   writeRows(
     sql,
@@ -60,6 +63,7 @@ export const upsertRows = (sql, table, rows) =>
     rows,
     columns =>
       `ON CONFLICT DO UPDATE SET ${columns
+        .filter(column => column !== 'id')
         .map(column => `${column} = excluded.${column}`)
         .join()}`,
   );

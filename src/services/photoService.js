@@ -4,7 +4,7 @@ import {
   countUnsentPhotos,
   getUploadState,
   hasPhoto,
-  listPhotoFileNames,
+  listUnusedFileNames,
 } from '../database/repositories/photoQueueRepository';
 import { markPhotosPending } from '../database/repositories/photoReferenceRepository';
 import { UserError } from '../domain/errors';
@@ -13,6 +13,9 @@ import { getPhotoDirectoryUri } from './accountStorage';
 const PHOTO_ENCODING = { maxSide: 2048, format: 'jpg', quality: 82 };
 // PNG keeps a logo's transparency.
 const LOGO_ENCODING = { maxSide: 800, format: 'png', quality: 100 };
+
+// The sweep runs at start-up, and the first screen's reads take turns with its batches.
+const SWEEP_BATCH_SIZE = 500;
 
 export const DOWNLOAD_WAIT_TIMEOUT_MS = 15000;
 
@@ -95,15 +98,25 @@ export const createPhotoService = ({ database, adapters, api, account }) => {
     );
   };
 
+  const removeUnusedFiles = async fileNames => {
+    const unusedFileNames = await database.read(sql =>
+      listUnusedFileNames(sql, fileNames),
+    );
+    for (const fileName of unusedFileNames) {
+      if (!reservedFileNames.has(fileName)) {
+        await files.remove(buildFileUri(fileName));
+      }
+    }
+  };
+
   /** Removes files that no row names, such as a logo that was picked and never saved. */
   const removeOrphanFiles = async () => {
     try {
       const fileNames = await files.list(directoryUri);
-      const usedFileNames = new Set(await database.read(listPhotoFileNames));
-      for (const fileName of fileNames) {
-        if (!usedFileNames.has(fileName) && !reservedFileNames.has(fileName)) {
-          await files.remove(buildFileUri(fileName));
-        }
+      for (let start = 0; start < fileNames.length; start += SWEEP_BATCH_SIZE) {
+        await removeUnusedFiles(
+          fileNames.slice(start, start + SWEEP_BATCH_SIZE),
+        );
       }
     } catch {
       // An orphan only takes space, and the next start sweeps again.

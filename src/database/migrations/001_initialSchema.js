@@ -11,6 +11,7 @@ export default [
     next_attempt_at INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX photos_by_upload_state ON photos (upload_state, next_attempt_at)',
+  'CREATE INDEX photos_by_file_name ON photos (file_name)',
 
   `CREATE TABLE photo_deletions (
     id TEXT PRIMARY KEY NOT NULL,
@@ -133,12 +134,13 @@ export default [
     note TEXT NOT NULL,
     snapshot TEXT
   )`,
-  // These two indexes cover the list's filters and the dashboard's sums, so neither reads table rows.
+  // These three indexes cover the list's filters and every sum, so none of those reads table rows.
   `CREATE INDEX quotes_by_date
     ON quotes (deleted, quoted_on, quoted_at, number, id, customer_id, search_text)`,
   `CREATE INDEX quotes_by_status
     ON quotes (deleted, status, quoted_on, quoted_at, number, id, currency, total_cents, customer_id, search_text)`,
-  'CREATE INDEX quotes_by_customer ON quotes (customer_id, deleted, quoted_on, quoted_at, number, id)',
+  `CREATE INDEX quotes_by_customer
+    ON quotes (customer_id, deleted, quoted_on, quoted_at, number, id, status, currency, total_cents)`,
   'CREATE INDEX quotes_by_number ON quotes (number, deleted)',
   "CREATE INDEX quotes_by_expiry ON quotes (valid_until, number, sent_on) WHERE status = 'sent'",
   'CREATE INDEX quotes_by_logo ON quotes (logo_photo_id)',
@@ -165,7 +167,7 @@ export default [
     unit_price_cents INTEGER,
     line_total_cents INTEGER NOT NULL,
     PRIMARY KEY (quote_id, id)
-  )`,
+  ) WITHOUT ROWID`,
 
   `CREATE TABLE wheel_sections (
     quote_id TEXT NOT NULL,
@@ -180,7 +182,7 @@ export default [
     confidence REAL,
     PRIMARY KEY (quote_id, line_item_id, section),
     FOREIGN KEY (quote_id, line_item_id) REFERENCES line_items ON DELETE CASCADE
-  )`,
+  ) WITHOUT ROWID`,
 
   // A duplicate quote refers to the same photos as its original.
   `CREATE TABLE quote_photos (
@@ -190,7 +192,7 @@ export default [
     position INTEGER NOT NULL,
     PRIMARY KEY (quote_id, photo_id),
     FOREIGN KEY (quote_id, line_item_id) REFERENCES line_items
-  )`,
+  ) WITHOUT ROWID`,
   'CREATE INDEX quote_photos_by_photo ON quote_photos (photo_id)',
 
   'CREATE TABLE device_settings (key TEXT PRIMARY KEY NOT NULL, value INTEGER NOT NULL)',
@@ -204,7 +206,7 @@ export default [
     base_content_id TEXT,
     change_history TEXT NOT NULL DEFAULT '[]',
     PRIMARY KEY (kind, id)
-  )`,
+  ) WITHOUT ROWID`,
   'CREATE INDEX sync_states_pending ON sync_states (kind, id) WHERE change_id IS NOT NULL',
 
   // Downloaded records wait here for the records that they refer to, or for a newer app.

@@ -58,8 +58,10 @@ export const mapLineItemsByQuote = async (
     [quoteIds, maxLineCount],
   );
   const sectionRows = await sql.execute(
-    `SELECT * FROM wheel_sections WHERE quote_id IN ${ID_LIST} ORDER BY position`,
-    [quoteIds],
+    `SELECT section.* FROM line_items AS line
+     JOIN wheel_sections AS section ON (section.quote_id, line_item_id) = (line.quote_id, line.id)
+     WHERE line.quote_id IN ${ID_LIST} AND line.position < ? ORDER BY section.position`,
+    [quoteIds, maxLineCount],
   );
   const lineItemsByQuote = new Map(quoteIds.map(quoteId => [quoteId, []]));
   for (const row of lineRows) {
@@ -69,7 +71,7 @@ export const mapLineItemsByQuote = async (
     const wheel = lineItemsByQuote
       .get(row.quoteId)
       .find(({ id }) => id === row.lineItemId);
-    wheel?.sections.push(normalizeSection(row));
+    wheel.sections.push(normalizeSection(row));
   }
   return lineItemsByQuote;
 };

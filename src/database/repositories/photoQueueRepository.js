@@ -71,9 +71,13 @@ export const countUnsentPhotos = async sql => {
   return photoCount;
 };
 
-export const listPhotoFileNames = async sql => {
+/** Gives those of `fileNames` that no photo or queued deletion has. */
+export const listUnusedFileNames = async (sql, fileNames) => {
   const rows = await sql.execute(
-    'SELECT file_name FROM photos UNION ALL SELECT file_name FROM photo_deletions',
+    `SELECT value AS file_name FROM json_each(?)
+     WHERE value NOT IN (SELECT file_name FROM photos)
+       AND value NOT IN (SELECT file_name FROM photo_deletions)`,
+    [fileNames],
   );
   return rows.map(row => row.fileName);
 };
