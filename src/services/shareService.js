@@ -11,7 +11,7 @@ import { createPdfExporter } from './pdfExporter';
 import { assertQuoteExists } from './quoteRecords';
 
 // Each page is formatted before the next is read, so the app handles taps in between.
-const EXPORT_PAGE_SIZE = 200;
+export const EXPORT_PAGE_SIZE = 200;
 
 export const createShareService = ({
   adapters,

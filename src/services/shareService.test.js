@@ -4,6 +4,7 @@ import { seedQuote } from '../../dev/seed/seedQuote';
 import { createTestAccount } from '../../tests/support/createTestAccount';
 import { writeTestImage } from '../../tests/support/testImages';
 import { buildQuoteDocument } from '../domain/quoteDocument';
+import { EXPORT_PAGE_SIZE } from './shareService';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -117,6 +118,19 @@ describe('exporting CSV', () => {
       '\ufeffNumber,Status,Customer,Items,Created,Sent,Valid until,Currency,Subtotal,Adjustment,Tax,Total',
       'Q-0002,Sent,"Müller, ""Bo""","4 × 18"" wheels",2027-01-15,2027-01-15,2027-02-14,USD,480.00,-30.00,36.00,486.00',
     ]);
+  });
+
+  it('writes every page of quotes under one header', async () => {
+    const quoteCount = EXPORT_PAGE_SIZE + 1;
+    for (let index = 0; index < quoteCount; index += 1) {
+      await seedQuote(services, { customerId: null });
+    }
+
+    const { data } = Papa.parse(await exportCsv(), { header: true });
+
+    expect(data.map(row => row.Total)).toEqual(
+      Array(quoteCount).fill('518.40'),
+    );
   });
 
   it.each(['=SUM(A1)', '+1+1', '-2+3', '@name', '=A1\nB'])(
