@@ -1,5 +1,7 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 
+import { waitForSystemSheetDismissal } from './systemSheet';
+
 // No resize options: the images adapter resizes, and keeps a logo's transparency.
 const PICKER_OPTIONS = {
   mediaType: 'photo',
@@ -15,6 +17,7 @@ export const imagePicker = {
     if (didCancel) {
       return null;
     }
+    await waitForSystemSheetDismissal();
     if (errorCode) {
       throw new Error(
         `launchImageLibrary failed with errorCode "${errorCode}"`,

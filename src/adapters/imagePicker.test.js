@@ -1,10 +1,21 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { imagePicker } from './imagePicker';
+import { DISMISS_DURATION_MS } from './systemSheet';
 
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
+
+const pickImage = async () => {
+  const [image] = await Promise.all([
+    imagePicker.pickImage(),
+    jest.advanceTimersByTimeAsync(DISMISS_DURATION_MS),
+  ]);
+  return image;
+};
+
+beforeEach(() => jest.useFakeTimers());
 
 describe('imagePicker', () => {
   it.each([
@@ -23,13 +34,23 @@ describe('imagePicker', () => {
   ])('gives the uri of a photo picked on %s', async (platform, asset) => {
     launchImageLibrary.mockResolvedValue({ assets: [asset] });
 
-    expect(await imagePicker.pickImage()).toEqual({ uri: asset.uri });
+    expect(await pickImage()).toEqual({ uri: asset.uri });
+  });
+
+  it('reports nothing while the iOS picker is still closing', async () => {
+    launchImageLibrary.mockResolvedValue({ errorCode: 'others' });
+    const handleError = jest.fn();
+
+    imagePicker.pickImage().catch(handleError);
+    await jest.advanceTimersByTimeAsync(DISMISS_DURATION_MS - 1);
+
+    expect(handleError).not.toHaveBeenCalled();
   });
 
   it('gives null when the picker is canceled', async () => {
     launchImageLibrary.mockResolvedValue({ didCancel: true });
 
-    expect(await imagePicker.pickImage()).toBeNull();
+    expect(await pickImage()).toBeNull();
   });
 
   it.each([
@@ -38,7 +59,7 @@ describe('imagePicker', () => {
   ])('rejects the resolved error $errorCode', async response => {
     launchImageLibrary.mockResolvedValue(response);
 
-    await expect(imagePicker.pickImage()).rejects.toThrow(response.errorCode);
+    await expect(pickImage()).rejects.toThrow(response.errorCode);
   });
 
   it.each([{ assets: [] }, { assets: [{ width: 0, height: 0 }] }])(
@@ -46,9 +67,7 @@ describe('imagePicker', () => {
     async response => {
       launchImageLibrary.mockResolvedValue(response);
 
-      await expect(imagePicker.pickImage()).rejects.toThrow(
-        'no asset with a uri',
-      );
+      await expect(pickImage()).rejects.toThrow('no asset with a uri');
     },
   );
 });

@@ -2,6 +2,7 @@ import { TurboModuleRegistry } from 'react-native';
 
 import { setPlatform } from '../../tests/support/native/setPlatform';
 import { share } from './share';
+import { DISMISS_DURATION_MS } from './systemSheet';
 
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () =>
   require('../../tests/support/native/turboModules').extendTurboModuleRegistry({
@@ -21,6 +22,10 @@ const REQUEST = {
   subject: 'Quote Q-0001',
   message: 'Here is your quote.',
 };
+
+const MESSAGE_ITEM = { type: 'text', content: REQUEST.message };
+
+beforeEach(() => jest.useFakeTimers());
 
 describe.each([
   {
@@ -42,7 +47,7 @@ describe.each([
   ({ platform, file, completed, canceled, errorMessage }) => {
     setPlatform(platform);
 
-    it('offers the file with its type, subject and message', async () => {
+    it('offers the file with its type and subject', async () => {
       nativeShare.open.mockResolvedValue(completed);
 
       await share.open(REQUEST);
@@ -52,7 +57,6 @@ describe.each([
           ...file,
           type: REQUEST.mimeType,
           subject: REQUEST.subject,
-          message: REQUEST.message,
         }),
       );
     });
@@ -71,8 +75,41 @@ describe.each([
 
     it('rejects when sharing fails', async () => {
       nativeShare.open.mockRejectedValue(new Error(errorMessage));
+      const handleError = jest.fn();
 
-      await expect(share.open(REQUEST)).rejects.toThrow(errorMessage);
+      share.open(REQUEST).catch(handleError);
+      await jest.advanceTimersByTimeAsync(DISMISS_DURATION_MS);
+
+      expect(handleError).toHaveBeenCalledWith(new Error(errorMessage));
     });
   },
 );
+
+describe('the message', () => {
+  const readNativeOptions = async () => {
+    nativeShare.open.mockResolvedValue({ success: true });
+    await share.open(REQUEST);
+    return nativeShare.open.mock.lastCall[0];
+  };
+
+  describe('on android', () => {
+    setPlatform('android');
+
+    it('goes to every app', async () => {
+      expect((await readNativeOptions()).message).toBe(REQUEST.message);
+    });
+  });
+
+  describe('on ios', () => {
+    setPlatform('ios');
+
+    it('goes only to Mail and Messages', async () => {
+      const { message, activityItemSources } = await readNativeOptions();
+
+      expect(message).toBeUndefined();
+      expect(activityItemSources.map(({ item }) => item)).toEqual([
+        { mail: MESSAGE_ITEM, message: MESSAGE_ITEM },
+      ]);
+    });
+  });
+});
