@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 const DOCUMENT_DIRECTORY_URI = 'file:///documents';
 const CACHE_DIRECTORY_URI = 'file:///cache';
+const TEMPORARY_DIRECTORY_URI = `${CACHE_DIRECTORY_URI}/temporary`;
 
 const assertFileUri = uri => {
   if (!String(uri).startsWith('file://')) {
@@ -43,6 +44,13 @@ export const createFakeFiles = ({ store, storageFaults, readFontBase64 }) => {
   const copy = async (sourceUri, targetUri) =>
     writeBytes(targetUri, await readBytes(sourceUri));
 
+  const remove = async uri => {
+    // Deleting needs no free space, so it succeeds on a full disk.
+    await storageFaults.applyFaults({ isWrite: false });
+    const uris = await listUris(uri);
+    await Promise.all(uris.map(entry => store.delete(entry)));
+  };
+
   return {
     documentDirectoryUri: DOCUMENT_DIRECTORY_URI,
     cacheDirectoryUri: CACHE_DIRECTORY_URI,
@@ -50,6 +58,8 @@ export const createFakeFiles = ({ store, storageFaults, readFontBase64 }) => {
     readBytes,
     writeBytes,
     copy,
+    remove,
+    removeTemporaryImages: () => remove(TEMPORARY_DIRECTORY_URI),
     exists: async uri => (await listUris(uri)).length > 0,
     readBase64: async uri => fromByteArray(await readBytes(uri)),
     writeBase64: async (uri, data) => writeBytes(uri, toByteArray(data)),
@@ -65,12 +75,6 @@ export const createFakeFiles = ({ store, storageFaults, readFontBase64 }) => {
       await copy(sourceUri, targetUri);
       await store.delete(sourceUri);
     },
-    async remove(uri) {
-      // Deleting needs no free space, so it succeeds on a full disk.
-      await storageFaults.applyFaults({ isWrite: false });
-      const uris = await listUris(uri);
-      await Promise.all(uris.map(entry => store.delete(entry)));
-    },
     // As on a phone, a missing file gives a URL that <Image> fails to load.
     async getDisplayUri(uri) {
       const bytes = (await store.get(uri)) ?? [];
@@ -81,7 +85,7 @@ export const createFakeFiles = ({ store, storageFaults, readFontBase64 }) => {
       new File([await readBytes(uri)], name, { type }),
     async writeTemporaryFile(fileName, bytes) {
       temporaryFileCount += 1;
-      const uri = `${CACHE_DIRECTORY_URI}/temporary/${temporaryFileCount}-${fileName}`;
+      const uri = `${TEMPORARY_DIRECTORY_URI}/${temporaryFileCount}-${fileName}`;
       await store.set(uri, bytes);
       return uri;
     },

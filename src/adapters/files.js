@@ -3,6 +3,10 @@ import RNFS from 'react-native-fs';
 
 import { toFilePath, toFileUri } from './fileUri';
 
+// How the camera and the picker name their files: by prefix on Android, by UUID on iOS.
+const TEMPORARY_IMAGE_NAME =
+  /^(VisionCamera_|rn_image_picker_lib_temp_|[\dA-F-]{36}\.(jpe?g|png|gif)$)/;
+
 const cacheDirectoryUri = toFileUri(RNFS.CachesDirectoryPath);
 
 const exists = async uri => RNFS.exists(toFilePath(uri));
@@ -50,6 +54,15 @@ export const files = {
   cacheDirectoryUri,
   exists,
   remove,
+
+  async removeTemporaryImages() {
+    const directoryPath = RNFS.TemporaryDirectoryPath.replace(/\/$/, '');
+    for (const fileName of await RNFS.readdir(directoryPath)) {
+      if (TEMPORARY_IMAGE_NAME.test(fileName)) {
+        await remove(toFileUri(`${directoryPath}/${fileName}`));
+      }
+    }
+  },
 
   async list(directoryUri) {
     return (await exists(directoryUri))

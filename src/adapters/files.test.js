@@ -112,3 +112,37 @@ describe.each(['ios', 'android'])('files on %s', platform => {
     });
   });
 });
+
+describe.each([
+  {
+    platform: 'ios',
+    directoryPath: '/app data/tmp',
+    imageNames: [
+      'E621E1F8-C36C-495A-93FC-0C247A3E6E5F.jpeg',
+      '0B9A7C52-1D3E-4F60-8A7B-9C0D1E2F3A4B.jpg',
+    ],
+  },
+  {
+    platform: 'android',
+    directoryPath: '/app data/cache',
+    imageNames: ['VisionCamera_4711.jpg', 'rn_image_picker_lib_temp_8f2c.png'],
+  },
+])(
+  'temporary images on $platform',
+  ({ platform, directoryPath, imageNames }) => {
+    setPlatform(platform);
+    beforeEach(disk.clear);
+
+    it('removes only the files of the camera and the picker', async () => {
+      [...imageNames, 'Q-0001.pdf'].forEach(fileName =>
+        disk.addFile(`${directoryPath}/${fileName}`, 'content'),
+      );
+
+      await files.removeTemporaryImages();
+
+      expect(await files.list(`file://${directoryPath}`)).toEqual([
+        'Q-0001.pdf',
+      ]);
+    });
+  },
+);

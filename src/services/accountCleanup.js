@@ -28,6 +28,7 @@ export const createAccountCleanup = ({ sqlite, files, preferences }) => {
     await sqlite.remove(getDatabaseName(accountId));
     await files.remove(getPhotoDirectoryUri(files, accountId));
     await files.remove(getShareDirectoryUri(files, accountId));
+    await files.removeTemporaryImages();
     await removeAccountPreferences(preferences, accountId);
     const pendingIds = await listPendingIds();
     await writePendingIds(pendingIds.filter(id => id !== accountId));

@@ -87,6 +87,10 @@ export const createSessionService = ({ adapters, store }) => {
 
   /** Uses no network, so the app opens offline. An unreadable keychain leads to Sign in. */
   const restoreSession = async () => {
+    // An interrupted import leaves the original photo, with its location data.
+    adapters.files
+      .removeTemporaryImages()
+      .catch(logFailure('removeTemporaryImages'));
     const storedSession = await loadStoredSession().catch(
       logFailure('loadStoredSession'),
     );

@@ -4,6 +4,7 @@ import { TEST_CREDENTIALS } from '../../tests/support/createTestAccount';
 import { createTestAdapters } from '../../tests/support/createTestAdapters';
 import { seedPhotoQuote } from '../../tests/support/seedPhotoQuote';
 import { registerTeardown } from '../../tests/support/teardown';
+import { writeTestImage } from '../../tests/support/testImages';
 import {
   readAccountPreferences,
   writeAccountPreferences,
@@ -172,6 +173,25 @@ describe('sign-out', () => {
 
     expect(app.getSession().signOutReason).toBe('expired');
     expect(await listStoredData(adapters, accountId)).toEqual(ALL_DATA);
+  });
+});
+
+describe('the original of a photo that was never imported', () => {
+  it('is removed at the next start', async () => {
+    const uri = await writeTestImage(adapters.files);
+
+    await restartApp();
+    await flushBackgroundWork();
+
+    expect(await adapters.files.exists(uri)).toBe(false);
+  });
+
+  it('is removed with the account', async () => {
+    const uri = await writeTestImage(adapters.files);
+
+    await app.deleteAccount();
+
+    expect(await adapters.files.exists(uri)).toBe(false);
   });
 });
 

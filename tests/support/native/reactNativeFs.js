@@ -5,6 +5,7 @@ const { Platform } = require('react-native');
 
 const CACHE_PATH = '/app data/cache';
 const DOCUMENT_PATH = '/app data/files';
+const IOS_TEMPORARY_PATH = '/app data/tmp/';
 const BUNDLE_PATH = '/bundle/Coatbook.app';
 
 const contents = new Map();
@@ -65,6 +66,9 @@ const addFile = (filePath, data) => {
 module.exports = {
   CachesDirectoryPath: CACHE_PATH,
   DocumentDirectoryPath: DOCUMENT_PATH,
+  get TemporaryDirectoryPath() {
+    return Platform.OS === 'ios' ? IOS_TEMPORARY_PATH : CACHE_PATH;
+  },
   get MainBundlePath() {
     return Platform.OS === 'ios' ? BUNDLE_PATH : undefined;
   },
