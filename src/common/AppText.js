@@ -22,6 +22,7 @@ const AppText = ({
       typography[variant],
       { color, textAlign: align },
       tabular && styles.tabular,
+      textProps.adjustsFontSizeToFit && styles.fitted,
       style,
     ]}
     {...textProps}
@@ -30,6 +31,8 @@ const AppText = ({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // When rounding makes the frame shorter than a fixed line height, iOS shrinks the text to 4 points.
+  fitted: { lineHeight: undefined },
 });
 
 export default AppText;
