@@ -8,14 +8,14 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDialogOutlet } from '../context/DialogProvider';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useOverlayTransition } from '../hooks/useOverlayTransition';
 import { colors, radii, spacing } from '../theme';
+import AppModal from './AppModal';
 import AppText from './AppText';
+import Backdrop from './Backdrop';
 import FormScrollView, { FocusedFieldContext } from './FormScrollView';
 import IconButton from './IconButton';
-import Overlay from './Overlay';
 import Row from './Row';
 
 /** `onClose` is the request to close. `onClosed` fires once the native modal is gone. */
@@ -35,14 +35,23 @@ const BottomSheet = ({
   const { height: windowHeight } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
   const transition = useOverlayTransition(visible, onClosed);
-  const dialog = useDialogOutlet(transition.isPresented);
   const translateY = transition.progress.interpolate({
     inputRange: [0, 1],
     outputRange: [windowHeight, 0],
   });
 
   return (
-    <Overlay transition={transition} label={title} onClose={onClose}>
+    <AppModal
+      aria-label={title}
+      visible={transition.isModalVisible}
+      isPresented={transition.isPresented}
+      isClosing={!visible}
+      transparent
+      animationType="none"
+      onRequestClose={onClose}
+      onDismiss={transition.handleDismiss}
+    >
+      <Backdrop opacity={transition.progress} onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
@@ -87,8 +96,7 @@ const BottomSheet = ({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      {visible ? dialog : null}
-    </Overlay>
+    </AppModal>
   );
 };
 

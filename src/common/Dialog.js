@@ -1,14 +1,49 @@
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useOverlayTransition } from '../hooks/useOverlayTransition';
 import { colors, radii, shadows, spacing } from '../theme';
 import AppText from './AppText';
+import Backdrop from './Backdrop';
 import Button from './Button';
 import IconTile from './IconTile';
-import Overlay from './Overlay';
 
+const ModalLayer = ({ transition, label, onClose, children }) => (
+  <Modal
+    aria-label={label}
+    visible={transition.isModalVisible}
+    transparent
+    statusBarTranslucent
+    navigationBarTranslucent
+    animationType="none"
+    onRequestClose={onClose}
+    onDismiss={transition.handleDismiss}
+  >
+    {children}
+  </Modal>
+);
+
+const InlineLayer = ({ transition, label, children }) => {
+  const { isModalVisible, handleDismiss } = transition;
+
+  // There is no native dismissal to wait for.
+  useEffect(() => {
+    if (!isModalVisible) {
+      handleDismiss();
+    }
+  }, [handleDismiss, isModalVisible]);
+
+  return (
+    <View role="dialog" aria-label={label} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+};
+
+/** With `inline`, the dialog covers its parent instead of opening a native modal. */
 const Dialog = ({
   visible,
+  inline,
   title,
   message,
   icon,
@@ -20,14 +55,21 @@ const Dialog = ({
   onCancel,
   onClosed,
 }) => {
-  const transition = useOverlayTransition(visible, onClosed);
+  const Layer = inline ? InlineLayer : ModalLayer;
+  // An answered dialog remounts when its sheet unmounts, and must still report `onClosed`.
+  const transition = useOverlayTransition(
+    visible,
+    onClosed,
+    visible ? 'open' : 'dismissing',
+  );
   const scale = transition.progress.interpolate({
     inputRange: [0, 1],
     outputRange: [0.94, 1],
   });
 
   return (
-    <Overlay transition={transition} label={title} onClose={onCancel}>
+    <Layer transition={transition} label={title} onClose={onCancel}>
+      <Backdrop opacity={transition.progress} onPress={onCancel} />
       <View style={styles.container}>
         <Animated.View
           onAccessibilityEscape={onCancel}
@@ -61,7 +103,7 @@ const Dialog = ({
           ) : null}
         </Animated.View>
       </View>
-    </Overlay>
+    </Layer>
   );
 };
 

@@ -49,23 +49,11 @@ const createDialogApi = enqueueDialog => ({
     }),
 });
 
-const QueuedDialog = ({ options, onSettled }) => {
-  const [isConfirmed, setIsConfirmed] = useState(null);
-
-  return (
-    <Dialog
-      {...options}
-      visible={isConfirmed === null}
-      onConfirm={() => setIsConfirmed(current => current ?? true)}
-      onCancel={() => setIsConfirmed(current => current ?? false)}
-      onClosed={() => onSettled(isConfirmed)}
-    />
-  );
-};
-
 /** Shows one dialog at a time. Each promise resolves after its dialog has fully closed. */
 export const DialogProvider = ({ children }) => {
   const [requests, setRequests] = useState([]);
+  // Null until the user answers the current dialog.
+  const [isConfirmed, setIsConfirmed] = useState(null);
   const [outletIds, setOutletIds] = useState([]);
   const nextRequestIdRef = useRef(0);
 
@@ -88,25 +76,36 @@ export const DialogProvider = ({ children }) => {
   }, []);
 
   const [request] = requests;
-  const handleSettled = isConfirmed => {
+  const activeOutletId = outletIds[outletIds.length - 1];
+  const isOpen = isConfirmed === null;
+
+  const handleCancel = () => setIsConfirmed(current => current ?? false);
+
+  const handleClosed = () => {
     setRequests(current => current.slice(1));
+    setIsConfirmed(null);
     request.resolve(isConfirmed);
   };
-  const dialog = request ? (
-    <QueuedDialog
+
+  const element = request && (
+    <Dialog
       key={request.id}
-      options={request.options}
-      onSettled={handleSettled}
+      {...request.options}
+      visible={isOpen}
+      inline={activeOutletId !== undefined}
+      onConfirm={() => setIsConfirmed(current => current ?? true)}
+      onCancel={handleCancel}
+      onClosed={handleClosed}
     />
-  ) : null;
-  const activeOutletId = outletIds[outletIds.length - 1];
+  );
+  const dialog = element && { element, isOpen, cancel: handleCancel };
 
   return (
     <DialogContext value={dialogApi}>
       <OutletContext value={{ dialog, activeOutletId, registerOutlet }}>
         {children}
       </OutletContext>
-      {activeOutletId === undefined && dialog}
+      {activeOutletId === undefined && element}
     </DialogContext>
   );
 };
@@ -114,8 +113,9 @@ export const DialogProvider = ({ children }) => {
 export const useDialog = () => useContext(DialogContext);
 
 /**
- * iOS presents a second modal only from inside the first. A modal calls this hook and
- * renders the result, which is the current dialog while that modal is the topmost one.
+ * Gives the topmost presented modal the current dialog, as `{ element, isOpen, cancel }`.
+ * The element has no native modal of its own: when two nested modals unmount together,
+ * iOS dismisses only the inner one, and the outer one then blocks every touch.
  */
 export const useDialogOutlet = isPresented => {
   const outletId = useId();

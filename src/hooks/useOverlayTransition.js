@@ -12,10 +12,14 @@ const DISMISS_TIMEOUT_MS = Platform.OS === 'ios' ? 200 : 0;
  * The exit animation runs in `open`; `dismissing` waits for the native modal to go,
  * because iOS drops anything presented before then. `onClosed` fires in `dismissed`.
  */
-export const useOverlayTransition = (visible, onClosed) => {
+export const useOverlayTransition = (
+  visible,
+  onClosed,
+  initialPhase = 'closed',
+) => {
   const shouldReduceMotion = useReduceMotion();
   const [progress] = useState(() => new Animated.Value(0));
-  const [phase, setPhase] = useState('closed');
+  const [phase, setPhase] = useState(initialPhase);
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
   if (visible && phase !== 'open') {

@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 /** State for one BottomSheet. `closeThen(action)` runs `action` once the sheet is gone. */
 export const useSheet = () => {
@@ -8,6 +9,8 @@ export const useSheet = () => {
   const { open, close, closeThen, runPendingAction } = useMemo(
     () => ({
       open: () => {
+        // The sheet gets no event for a keyboard that is already open, and would be under it.
+        Keyboard.dismiss();
         pendingActionRef.current = null;
         setVisible(true);
       },

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
+import AppModal from '../../common/AppModal';
 import IconButton from '../../common/IconButton';
-import { useDialog, useDialogOutlet } from '../../context/DialogProvider';
+import { useDialog } from '../../context/DialogProvider';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import DarkScreen from './DarkScreen';
 import PhotoPager from './PhotoPager';
@@ -13,7 +13,6 @@ import PhotoViewerFooter from './PhotoViewerFooter';
 const PhotoViewer = ({ photos, initialIndex, onRetry, onRemove, onClose }) => {
   const { t } = useTranslation('photos');
   const dialog = useDialog();
-  const dialogOutlet = useDialogOutlet(true);
   const shouldReduceMotion = useReduceMotion();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   // Sync can remove a photo while the viewer is open.
@@ -38,10 +37,8 @@ const PhotoViewer = ({ photos, initialIndex, onRetry, onRemove, onClose }) => {
   };
 
   return (
-    <Modal
+    <AppModal
       aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
       animationType={shouldReduceMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
@@ -71,8 +68,7 @@ const PhotoViewer = ({ photos, initialIndex, onRetry, onRemove, onClose }) => {
           onRetry={onRetry}
         />
       </DarkScreen>
-      {dialogOutlet}
-    </Modal>
+    </AppModal>
   );
 };
 

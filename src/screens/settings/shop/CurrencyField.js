@@ -20,11 +20,6 @@ const CurrencyField = ({ control, changedHint }) => {
   const label = t('currency');
   const value = joinDetails([field.value, findCurrency(field.value)?.name]);
 
-  const handleOpen = () => {
-    Keyboard.dismiss();
-    sheet.open();
-  };
-
   const handleSelect = code => {
     Keyboard.dismiss();
     field.onChange(code);
@@ -38,7 +33,7 @@ const CurrencyField = ({ control, changedHint }) => {
       </AppText>
       <Touchable
         aria-label={t('common:labeled_value', { label, value })}
-        onPress={handleOpen}
+        onPress={sheet.open}
         style={styles.frame}
       >
         <AppText numberOfLines={1} style={styles.value}>

@@ -1,5 +1,4 @@
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useSheet } from '../../../../hooks/useSheet';
 
@@ -14,7 +13,6 @@ export const useActiveSheet = () => {
 
   const open = useCallback(
     (name, subject) => {
-      Keyboard.dismiss();
       openCountRef.current += 1;
       setActiveSheet({ name, subject, key: openCountRef.current });
       showSheet();
