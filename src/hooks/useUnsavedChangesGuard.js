@@ -1,13 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../context/DialogProvider';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** Confirms before the screen is removed while `isDirty`. Call `allowLeave()` before navigating after a save. */
 export const useUnsavedChangesGuard = (isDirty, dialogText = {}) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dialog = useDialog();
   const isLeaveAllowedRef = useRef(false);
 
@@ -22,11 +21,7 @@ export const useUnsavedChangesGuard = (isDirty, dialogText = {}) => {
       ...dialogText,
     });
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowedRef.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useLeaveGuard(isDirty, () => isLeaveAllowedRef.current || confirmDiscard());
 
   const allowLeave = useCallback(() => {
     isLeaveAllowedRef.current = true;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import FormScreen from '../../../../common/FormScreen';
 import ScreenHeader from '../../../../common/ScreenHeader';
 import SaveErrorNotice from '../shared/SaveErrorNotice';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
 import LineItemFooter from './LineItemFooter';
 
 /** The frame of a line editor. It asks before the screen closes while `form` holds invalid text. */

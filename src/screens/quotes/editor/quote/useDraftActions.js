@@ -7,7 +7,7 @@ import {
   useDeleteDraft,
   useDuplicateQuote,
 } from '../../../../hooks/useQuoteActions';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
 
 /** The ways out of the quote editor. Each waits for pending changes, and reports when they fail. */
 export const useDraftActions = draft => {
