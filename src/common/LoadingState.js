@@ -9,13 +9,10 @@ const LoadingState = ({ label, style }) => {
 
   return (
     <View style={[styles.container, style]}>
-      <ActivityIndicator
-        accessible
-        role="progressbar"
-        aria-label={label ?? t('loading')}
-        size="large"
-        color={colors.primary}
-      />
+      {/* The native ActivityIndicator ignores aria-label. */}
+      <View accessible role="progressbar" aria-label={label ?? t('loading')}>
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      </View>
       {label ? (
         <AppText variant="secondary" align="center">
           {label}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, sizes, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -24,11 +25,13 @@ const Notice = ({
   style,
 }) => {
   const { fill, text } = tones[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError && [title, message].filter(Boolean).join(', '));
 
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: fill }, style]}
     >
       <Icon name={icon} size={19} color={text} />

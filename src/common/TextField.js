@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import { colors, fonts, radii, spacing } from '../theme';
 import AppText, { MAX_FONT_SCALE } from './AppText';
 import { useSetFocusedField } from './FormScrollView';
@@ -13,6 +15,7 @@ const Affix = ({ children }) =>
   );
 
 const TextField = ({
+  ref,
   label,
   prefix,
   suffix,
@@ -20,6 +23,7 @@ const TextField = ({
   error,
   multiline = false,
   editable = true,
+  autoFocus = false,
   onFocus,
   onBlur,
   style,
@@ -28,6 +32,10 @@ const TextField = ({
   const containerRef = useRef(null);
   const setFocusedField = useSetFocusedField();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  const focusesOnMount = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current);
+  useAnnouncement(error);
 
   const handleFocus = event => {
     setIsFocused(true);
@@ -62,8 +70,10 @@ const TextField = ({
       >
         {prefix ? <Affix>{prefix}</Affix> : null}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error || hint}
+          autoFocus={focusesOnMount}
           multiline={multiline}
           readOnly={!editable}
           // The iOS number pads have no return key; this adds a Done button above them.
@@ -83,12 +93,7 @@ const TextField = ({
         {suffix ? <Affix>{suffix}</Affix> : null}
       </View>
       {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color={colors.danger}
-        >
+        <AppText role="alert" variant="secondary" color={colors.danger}>
           {error}
         </AppText>
       ) : null}

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, Easing, StyleSheet } from 'react-native';
+import { Animated, Easing, StyleSheet } from 'react-native';
 
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import { colors, radii, sizes, spacing } from '../theme';
 import AppText from './AppText';
@@ -63,10 +64,7 @@ const Toast = ({
   const shouldReduceMotion = useReduceMotion();
   const translateY = useAnimatedNumber(0, spacing.md);
   const [isActionReady, setIsActionReady] = useState(actionDelayMs === 0);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   useEffect(() => {
     const timeout = setTimeout(() => setIsActionReady(true), actionDelayMs);

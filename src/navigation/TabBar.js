@@ -1,5 +1,6 @@
 import {
   Animated,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -13,6 +14,12 @@ import { useToastAnchor } from '../hooks/useToastAnchor';
 import { colors, fonts, spacing } from '../theme';
 
 const INDICATOR_INSET = spacing.lg;
+
+// iOS gives role="tablist" no trait, so VoiceOver would read the tabs as plain text.
+const ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 const Tab = ({ options, isSelected, onPress }) => {
   const color = isSelected ? colors.primary : colors.textSecondary;
@@ -64,7 +71,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
 
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
       onLayout={handleLayout}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
