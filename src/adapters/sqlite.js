@@ -17,6 +17,14 @@ const openConnection = name => {
   }
 };
 
+// `drop` deletes only the main file. Closing after a read deletes a log that a killed app left.
+const removeWriteAheadLog = async name => {
+  const connection = openConnection(name);
+  // An unreadable database must still be dropped.
+  await connection.executeAsync('PRAGMA user_version').catch(() => {});
+  connection.close();
+};
+
 export const sqlite = {
   async open(name) {
     const connection = openConnection(name);
@@ -33,6 +41,7 @@ export const sqlite = {
   },
 
   async remove(name) {
+    await removeWriteAheadLog(name);
     try {
       NitroSQLite.native.drop(name);
     } catch (error) {

@@ -111,6 +111,29 @@ describe('sqlite.remove', () => {
     expect(native.drop).toHaveBeenCalledWith(NAME);
   });
 
+  it('reads and closes the database first, which deletes its write-ahead log', async () => {
+    const methodNames = [];
+    Object.entries(native).forEach(([methodName, method]) =>
+      method.mockImplementation(() => methodNames.push(methodName)),
+    );
+
+    await sqlite.remove(NAME);
+
+    expect(methodNames).toEqual(['open', 'executeAsync', 'close', 'drop']);
+  });
+
+  it('deletes a database that cannot be read', async () => {
+    failOnce(
+      native.executeAsync,
+      'SqlExecutionError',
+      'file is not a database',
+    );
+
+    await sqlite.remove(NAME);
+
+    expect(native.drop).toHaveBeenCalledWith(NAME);
+  });
+
   it('accepts a missing database', async () => {
     failOnce(
       native.drop,

@@ -42,7 +42,12 @@ export const openDatabase = async (sqlite, name) => {
 
   try {
     await sql.execute('PRAGMA foreign_keys = ON');
+    // Without shared memory to allocate, a write-ahead log also opens on a full disk.
+    await sql.execute('PRAGMA locking_mode = EXCLUSIVE');
     await migrateDatabase(sql, runTransaction);
+    // A commit takes one fsync instead of four. The native build's default for a log takes none.
+    await sql.execute('PRAGMA journal_mode = WAL');
+    await sql.execute('PRAGMA synchronous = FULL');
   } catch (error) {
     await connection.close();
     throw error;

@@ -6,6 +6,7 @@ import {
 } from './repositories/deviceSettingRepository';
 
 const NAME = 'test.sqlite';
+const SYNCHRONOUS_FULL = 2;
 
 it('rolls back a write whose callback throws', async () => {
   const database = await openDatabase(createTestAdapters().sqlite, NAME);
@@ -29,6 +30,16 @@ it('enforces foreign keys', async () => {
   );
 
   await expect(write).rejects.toThrow('FOREIGN KEY');
+});
+
+it('syncs a write-ahead log at every commit', async () => {
+  const database = await openDatabase(createTestAdapters().sqlite, NAME);
+
+  const rows = await database.read(sql =>
+    sql.execute('SELECT * FROM pragma_journal_mode, pragma_synchronous'),
+  );
+
+  expect(rows).toEqual([{ journalMode: 'wal', synchronous: SYNCHRONOUS_FULL }]);
 });
 
 it('refuses a database from a newer app version', async () => {
