@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   stepper: { gap: spacing.xs },
   inline: { flexDirection: 'row', alignItems: 'center' },
   inlineLabel: { flex: 1 },
-  inlineControls: { width: 148 },
+  inlineControls: { width: 156 },
   valueChevron: { position: 'absolute', bottom: -2, alignSelf: 'center' },
   button: { borderRadius: radii.control },
   value: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },

@@ -2,24 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useGridColumnCount } from '../hooks/useGridColumnCount';
 import { colors, radii, spacing } from '../theme';
 import ColorDot from './ColorDot';
 
-const FIVE_COLUMN_MIN_WIDTH = 375;
-const FOUR_COLUMN_MIN_WIDTH = 296;
-
-const useColumnCount = () => {
-  const isNarrow = useIsNarrowLayout(FIVE_COLUMN_MIN_WIDTH);
-  const isVeryNarrow = useIsNarrowLayout(FOUR_COLUMN_MIN_WIDTH);
-  if (isVeryNarrow) {
-    return 3;
-  }
-  return isNarrow ? 4 : 5;
-};
-
 const SwatchGrid = ({ label, swatches, selectedName, onSelect }) => {
-  const width = `${100 / useColumnCount()}%`;
+  const width = `${100 / useGridColumnCount()}%`;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>

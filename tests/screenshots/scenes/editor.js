@@ -30,6 +30,14 @@ const failNextSave = async (page, phone) => {
   await page.getByText('Not saved').waitFor();
 };
 
+// The list mounts its rows only as they approach the viewport.
+const scrollToLastLine = async page => {
+  await page.getByText('Items (100)').hover();
+  while (!(await page.getByText('Bracket 100').last().isVisible())) {
+    await page.mouse.wheel(0, 600);
+  }
+};
+
 /** Runs `change({services}, quoteId)` in the page on a second connection, and syncs it to the app. */
 const changeOnSecondPhone = async (page, credentials, change) => {
   const session = await page.evaluateHandle(async login => {
@@ -65,6 +73,9 @@ module.exports = [
     scrollTo: page => page.getByRole('switch', { name: 'Tax exempt' }),
   }),
   buildDraftScene('100-lines', seedFullQuote),
+  buildDraftScene('100-lines-end', seedFullQuote, scrollToLastLine, {
+    scrollTo: page => page.getByRole('button', { name: 'Add wheels' }),
+  }),
   buildDraftScene('add-item', seedFullQuote, page => press(page, 'Add item')),
   buildDraftScene('outdated-rates', seedOutdatedDraft),
   buildDraftScene('options', seedCounter, page => press(page, 'Quote options')),

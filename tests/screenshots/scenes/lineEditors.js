@@ -44,7 +44,14 @@ module.exports = [
   }),
   buildScene('wheel-breakdown', [WHEELS, 'Breakdown']),
 
-  buildScene('colors', [WHEELS, LIP_COLOR]),
+  buildScene('colors', [WHEELS], {
+    run: async page => {
+      await page
+        .getByRole('img', { name: 'Wheel drawing' })
+        .click({ position: { x: 84, y: 6 } });
+      await page.getByRole('heading', { name: 'Lip color' }).waitFor();
+    },
+  }),
   buildScene('colors-search', [WHEELS, LIP_COLOR], {
     run: page => searchColors(page, 'RAL 300'),
   }),

@@ -48,7 +48,7 @@ export default {
   preview: 'Preview',
 
   choose_customer: 'Choose a customer',
-  choose_customer_hint: 'Who is this quote for?',
+  choose_customer_hint: 'Who is it for?',
   customer: 'Customer',
   change_customer: 'Change customer: {{name}}',
   earlier_quotes_zero: 'First quote',
@@ -200,7 +200,7 @@ export default {
   color: 'Color',
   color_empty: 'No color chosen',
 
-  title_fixed: 'Fixed-price item',
+  title_fixed: 'Fixed price',
   fixed_subtitle: 'No margin added',
   fixed_description_placeholder: 'Brake caliper, curb repair',
   unit: 'Sold by',
@@ -229,7 +229,7 @@ export default {
   line_added: 'Added at the end of the quote',
 
   search_colors: 'Search colors',
-  search_colors_placeholder: 'Name, RAL or supplier code',
+  search_colors_placeholder: 'Name, RAL or code',
   common_powders: 'Common powders',
   ral_classic: 'RAL Classic',
   use_typed_color: 'Use “{{name}}”',

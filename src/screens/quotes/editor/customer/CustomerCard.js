@@ -19,6 +19,7 @@ import { colors, spacing } from '../../../../theme';
 const SHORTCUT_COUNT = 5;
 // In a narrow layout each shortcut takes a whole row.
 const NARROW_SHORTCUT_COUNT = 2;
+const AVATAR_MIN_WIDTH = 296;
 
 const CustomerChoices = ({ onSelect, onOpenPicker, onCreate }) => {
   const { t } = useTranslation('editor');
@@ -54,6 +55,12 @@ const SelectedCustomer = ({ customerId, isQuoteCounted, onPress }) => {
   const { t } = useTranslation('editor');
   const { data: customer } = useCustomer(customerId);
   const name = customer?.name ?? t('customer');
+  const hasAvatar = !useIsNarrowLayout(AVATAR_MIN_WIDTH);
+  const avatar = customer ? (
+    <Avatar name={name} />
+  ) : (
+    <IconTile icon="account-outline" />
+  );
   const details =
     customer &&
     joinDetails([
@@ -70,7 +77,7 @@ const SelectedCustomer = ({ customerId, isQuoteCounted, onPress }) => {
       onPress={onPress}
       style={styles.selected}
     >
-      {customer ? <Avatar name={name} /> : <IconTile icon="account-outline" />}
+      {hasAvatar && avatar}
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={3}>
           {name}

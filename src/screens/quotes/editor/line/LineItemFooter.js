@@ -7,6 +7,7 @@ import Touchable from '../../../../common/Touchable';
 import { isLineItemPriced } from '../../../../domain/lineItems';
 import { priceLineItem } from '../../../../domain/pricing';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../../../hooks/useIsNarrowLayout';
 import { colors, sizes, typography } from '../../../../theme';
 import ActiveSheet from '../shared/ActiveSheet';
 import TotalActionRow from '../shared/TotalActionRow';
@@ -15,11 +16,14 @@ import BreakdownSheet from './BreakdownSheet';
 import { useUnitPriceFormatter } from './useUnitPriceFormatter';
 
 const SHEETS = { breakdown: BreakdownSheet };
+// Below this width, a detail beside the Breakdown link would push Done to its own row.
+const DETAIL_MIN_WIDTH = 296;
 const TOUCH_OVERHANG = sizes.touchTarget - typography.secondary.lineHeight;
 
 const PriceCaption = ({ lineItem, price, currency, onOpenBreakdown }) => {
   const { t } = useTranslation('editor');
   const formatUnitPrice = useUnitPriceFormatter(currency);
+  const isNarrow = useIsNarrowLayout(DETAIL_MIN_WIDTH);
 
   if (lineItem.kind === 'fixed') {
     return <AppText variant="secondary">{t('line_total')}</AppText>;
@@ -37,7 +41,7 @@ const PriceCaption = ({ lineItem, price, currency, onOpenBreakdown }) => {
       style={styles.breakdown}
     >
       <AppText variant="secondary">
-        {detail ? `${detail} · ` : null}
+        {detail && !isNarrow ? `${detail} · ` : null}
         <AppText variant="label" color={colors.primaryText}>
           {t('breakdown')}
         </AppText>

@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Card from '../../../../common/Card';
 import Screen from '../../../../common/Screen';
 import SectionTitle from '../../../../common/SectionTitle';
+import TotalsTable from '../../../../components/TotalsTable';
 import { setCustomer } from '../../../../domain/quoteEdits';
 import CustomerCard from '../customer/CustomerCard';
 import CustomerPickerSheet from '../customer/CustomerPickerSheet';
@@ -25,6 +27,7 @@ import QuoteHeader from './QuoteHeader';
 import QuoteOptionsSheet from './QuoteOptionsSheet';
 import { useDraftActions } from './useDraftActions';
 import { isLongQuote, useLineActions } from './useLineActions';
+import { useSubtotalRows } from './useSubtotalRows';
 
 const SHEETS = {
   customerPicker: CustomerPickerSheet,
@@ -46,6 +49,7 @@ const QuoteEditor = ({ draft, presetCustomerId }) => {
   const customerId = usePresetCustomer(draft, presetCustomerId);
   const lineActions = useLineActions(draft, () => openSheet('priceList'));
   const draftActions = useDraftActions(draft);
+  const { pinnedRows, scrollingRows } = useSubtotalRows(draft);
 
   const handleSelectCustomer = customer =>
     updateQuote(current => setCustomer(current, customer));
@@ -81,6 +85,11 @@ const QuoteEditor = ({ draft, presetCustomerId }) => {
     <>
       <AddItemTiles actions={lineActions.addActions} />
       <SaleTerms draft={draft} onOpenSheet={openSheet} />
+      {scrollingRows && (
+        <Card>
+          <TotalsTable compact rows={scrollingRows} />
+        </Card>
+      )}
     </>
   );
 
@@ -100,6 +109,7 @@ const QuoteEditor = ({ draft, presetCustomerId }) => {
       <QuoteFooter
         quote={{ ...quote, customerId }}
         totals={totals}
+        subtotalRows={pinnedRows}
         onPreview={draftActions.previewDraft}
       />
       <ActiveSheet

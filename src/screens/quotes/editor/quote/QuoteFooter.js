@@ -10,42 +10,11 @@ import Row from '../../../../common/Row';
 import TotalsTable from '../../../../components/TotalsTable';
 import { getErrorMessage } from '../../../../domain/errors';
 import { findSendError } from '../../../../domain/quote';
-import { buildTotalRows } from '../../../../domain/totalRows';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useShop } from '../../../../hooks/useShop';
 import { colors, spacing } from '../../../../theme';
 import TotalActionRow from '../shared/TotalActionRow';
 
-/** The rows above the total. A subtotal alone would only repeat it. */
-const SubtotalRows = ({ quote, totals }) => {
-  const { locale, formatAmount } = useFormatters();
-  const { data: shop } = useShop();
-  const rows = buildTotalRows({
-    quote,
-    totals,
-    taxLabel: shop?.taxLabel,
-    locale,
-  });
-  const rowCount = rows.findIndex(({ key }) => key === 'total');
-
-  if (rowCount < 2 || quote.lineItems.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <TotalsTable
-        compact
-        rows={rows.slice(0, rowCount).map(({ label, amountCents }) => ({
-          label,
-          value: formatAmount(amountCents, quote.currency),
-        }))}
-      />
-      <Divider />
-    </>
-  );
-};
-
-const QuoteFooter = ({ quote, totals, onPreview }) => {
+const QuoteFooter = ({ quote, totals, subtotalRows, onPreview }) => {
   const { t } = useTranslation('editor');
   const { formatAmount } = useFormatters();
   const sendError = findSendError(quote, totals);
@@ -54,7 +23,12 @@ const QuoteFooter = ({ quote, totals, onPreview }) => {
 
   return (
     <BottomActionBar style={styles.bar}>
-      <SubtotalRows quote={quote} totals={totals} />
+      {subtotalRows && (
+        <>
+          <TotalsTable compact rows={subtotalRows} />
+          <Divider />
+        </>
+      )}
       {sendError && (
         <Row gap={6} aria-live="polite">
           <Icon name="information-outline" size={16} color={reasonColor} />

@@ -8,7 +8,7 @@ import Row from '../../../../common/Row';
 import SegmentedControl from '../../../../common/SegmentedControl';
 import { WHEEL_DIAMETER_RANGE } from '../../../../domain/limits';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useIsNarrowLayout } from '../../../../hooks/useIsNarrowLayout';
+import { useGridColumnCount } from '../../../../hooks/useGridColumnCount';
 import { spacing } from '../../../../theme';
 import { listIntegers } from '../../../../utils/listIntegers';
 
@@ -18,7 +18,7 @@ const HALF_DIAMETERS = WHOLE_DIAMETERS.slice(0, -1).map(inches => inches + 0.5);
 const DiameterSheet = ({ sheet, line: { lineItem, setFields } }) => {
   const { t } = useTranslation('editor');
   const { formatDecimal } = useFormatters();
-  const isNarrow = useIsNarrowLayout();
+  const minWidth = `${100 / useGridColumnCount()}%`;
   const [isWhole, setIsWhole] = useState(Number.isInteger(lineItem.diameterIn));
 
   const handleSelect = diameterIn => {
@@ -44,7 +44,7 @@ const DiameterSheet = ({ sheet, line: { lineItem, setFields } }) => {
             label={t('diameter_value', { diameter: formatDecimal(diameterIn) })}
             selected={diameterIn === lineItem.diameterIn}
             onPress={() => handleSelect(diameterIn)}
-            style={[styles.chip, isNarrow && styles.narrowChip]}
+            style={[styles.chip, { minWidth }]}
           />
         ))}
       </Row>
@@ -53,8 +53,7 @@ const DiameterSheet = ({ sheet, line: { lineItem, setFields } }) => {
 };
 
 const styles = StyleSheet.create({
-  chip: { minWidth: '20%', paddingHorizontal: spacing.xs },
-  narrowChip: { minWidth: '25%' },
+  chip: { paddingHorizontal: spacing.xs },
 });
 
 export default DiameterSheet;
