@@ -41,7 +41,10 @@ export const createPhotoService = ({ database, adapters, api, account }) => {
     return buildFileUri(fileName);
   };
 
-  /** Writes the file only. Saving a quote or shop with the result creates its row. */
+  /**
+   * Writes a copy without location data and removes the temporary file `sourceUri`.
+   * Saving a quote or shop with the result creates its row.
+   */
   const importImage = async (sourceUri, encoding) => {
     const id = createUuid();
     const fileName = `${id}.${encoding.format}`;
@@ -54,6 +57,9 @@ export const createPhotoService = ({ database, adapters, api, account }) => {
       return { id, fileName, width, height };
     } catch {
       throw new UserError('photos:import_failed');
+    } finally {
+      // A file that remains is removed at the next start.
+      await files.remove(sourceUri).catch(() => {});
     }
   };
 

@@ -37,6 +37,14 @@ describe('import', () => {
     expect(await listFileNames()).toEqual([`${photo.id}.jpg`]);
   });
 
+  it('removes the original, which can hold location data', async () => {
+    const sourceUri = await writeTestImage(adapters.files);
+
+    await services.photoService.importPhoto(sourceUri);
+
+    expect(await adapters.files.exists(sourceUri)).toBe(false);
+  });
+
   it('uploads a saved logo as a PNG without a quote id', async () => {
     const sourceUri = await writeTestImage(adapters.files);
     const logo = await services.photoService.importLogo(sourceUri);

@@ -7,9 +7,9 @@ export const seedPhotoQuote = async (
   adapters,
   { photoCount = 1, ...quoteOptions } = {},
 ) => {
-  const sourceUri = await writeTestImage(adapters.files);
   const photos = [];
   while (photos.length < photoCount) {
+    const sourceUri = await writeTestImage(adapters.files);
     const photo = await services.photoService.importPhoto(sourceUri);
     photos.push({ ...photo, lineItemId: null });
   }
