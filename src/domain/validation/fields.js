@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { toASCII } from 'punycode/punycode.js';
 
 import { t } from '../../i18n';
 import { isPhoneNumber } from '../contact';
@@ -20,6 +21,11 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_PHONE_LENGTH = 40;
 
 const emailSchema = Joi.string().email({ tlds: false });
+
+// joi encodes an international domain with URL, which React Native implements without IDNA.
+const isEmailAddress = text =>
+  !emailSchema.validate(text.replace(/[^@]+$/, domain => toASCII(domain)))
+    .error;
 
 const createFailure = (key, values) => ({ message: t(`rules:${key}`, values) });
 
@@ -78,9 +84,7 @@ export const createTextField = options =>
 export const createEmailField = options =>
   createField(
     value =>
-      emailSchema.validate(value).error
-        ? createFailure('invalid_email')
-        : { value },
+      isEmailAddress(value) ? { value } : createFailure('invalid_email'),
     {
       blankValue: '',
       maxLength: MAX_EMAIL_LENGTH,
