@@ -27,6 +27,7 @@ export const createAccountStore = state => {
       photosById: new Map(),
       recordsByKey: new Map(),
       latestRevision: 0,
+      syncEpoch: 0,
     };
     accountsByEmail.set(account.email, account);
     return account;

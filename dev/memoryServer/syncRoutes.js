@@ -92,6 +92,7 @@ export const createSyncRoutes = accountStore => ({
         hasMore: remainingCount > 0,
         remainingCount,
         latestRevision: account.latestRevision,
+        epoch: account.syncEpoch,
       },
     };
   },

@@ -15,7 +15,14 @@ def test_new_account_has_an_empty_page(user):
         "hasMore": False,
         "remainingCount": 0,
         "latestRevision": 0,
+        "epoch": 0,
     }
+
+
+def test_page_reports_the_configured_epoch(start_api):
+    user = start_api(sync_epoch=2).create_user()
+
+    assert user.pull_records().json()["epoch"] == 2
 
 
 def test_page_reports_what_remains(user):

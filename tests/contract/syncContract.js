@@ -29,6 +29,7 @@ export const describeSyncContract = getDevice => {
         hasMore: false,
         remainingCount: 0,
         latestRevision: 0,
+        epoch: 0,
       });
     });
 

@@ -45,6 +45,9 @@ class Settings(DatabaseSettings):
     photo_quota_bytes: PositiveInt = 50 * GIB
     record_quota_bytes: PositiveInt = 1 * GIB
 
+    # A restored database reuses revisions, so a higher epoch makes phones discard their cursors.
+    sync_epoch: int = Field(default=0, ge=0)
+
     rate_limit_window_seconds: PositiveInt = 15 * 60
     login_limit_per_ip: PositiveInt = 100
     login_limit_per_email_and_ip: PositiveInt = 10

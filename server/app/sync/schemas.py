@@ -76,3 +76,4 @@ class PullResponse(ApiModel):
     has_more: bool
     remaining_count: int = Field(description="The number of records after this page.")
     latest_revision: int
+    epoch: int = Field(description="Increases when the server is restored from a backup.")

@@ -148,6 +148,7 @@ async def pull_records(
         has_more=remaining_count > 0,
         remaining_count=remaining_count,
         latest_revision=account.latest_revision,
+        epoch=resources.settings.sync_epoch,
     )
 
 
