@@ -6,20 +6,22 @@ import { QUOTE_STATUSES } from './quoteStatus';
 const hasSameContent = (first, second) =>
   isDeepEqual(getQuoteContent(first), getQuoteContent(second));
 
-// Renumbering is not an edit: it must not bring back a draft that the other phone deleted.
-const isEdited = (quote, baseContentId) =>
-  quote.contentId !== baseContentId || quote.snapshot !== null;
+// A shared draft counts, because Android can report a real send as canceled.
+const isIssued = quote => quote.snapshot !== null;
 
-const listPriorities = (quote, baseContentId) =>
-  quote.deleted
-    ? [1]
-    : [
-        isEdited(quote, baseContentId) ? 2 : 0,
-        QUOTE_STATUSES.indexOf(quote.status),
-        Number(quote.contentId !== baseContentId),
-        quote.sentAt ?? 0,
-        quote.updatedAt,
-      ];
+const hasNewContent = (quote, baseContentId) =>
+  quote.contentId !== baseContentId;
+
+/** In descending order of importance. */
+const listPriorities = (quote, baseContentId) => [
+  QUOTE_STATUSES.indexOf(quote.status),
+  Number(isIssued(quote)),
+  Number(!quote.deleted && hasNewContent(quote, baseContentId)),
+  // Renumbering is not an edit: it must not bring back a draft that the other phone deleted.
+  Number(quote.deleted),
+  quote.sentAt ?? 0,
+  quote.updatedAt,
+];
 
 /** Returns `[winner, loser]`. The remote version wins a tie, so that nothing needs pushing. */
 const rankVersions = (local, remote, baseContentId) => {
@@ -39,6 +41,22 @@ const inheritShareState = (winner, loser) => ({
   lastSharedAt: winner.lastSharedAt ?? loser.lastSharedAt,
 });
 
+const buildConflictCopy = (loser, merged, baseContentId) => {
+  const copy = { ...loser, conflictSourceNumber: merged.number };
+  if (loser.numberLocked && loser.number !== merged.number) {
+    return copy;
+  }
+  if (loser.deleted || hasSameContent(loser, merged)) {
+    return null;
+  }
+  if (isIssued(loser)) {
+    return copy;
+  }
+  return hasNewContent(loser, baseContentId)
+    ? { ...copy, ...UNSENT_STATE, number: null }
+    : null;
+};
+
 /**
  * Merges two phones' changes to one quote. `baseContentId` identifies the content that both began
  * with. Returns `{merged, copy}`: `copy` is the losing version where it must survive as a quote of
@@ -47,21 +65,7 @@ const inheritShareState = (winner, loser) => ({
 export const mergeQuotes = ({ local, remote, baseContentId }) => {
   const [winner, loser] = rankVersions(local, remote, baseContentId);
   const merged = inheritShareState(winner, loser);
-  if (winner.deleted || loser.deleted) {
-    return { merged, copy: null };
-  }
-  const copy = { ...loser, conflictSourceNumber: merged.number };
-  const hasOwnContent = !hasSameContent(winner, loser);
-  const isOtherDocument =
-    (loser.status !== 'draft' && hasOwnContent) ||
-    (loser.numberLocked && loser.number !== merged.number);
-  if (isOtherDocument) {
-    return { merged, copy };
-  }
-  if (hasOwnContent && loser.contentId !== baseContentId) {
-    return { merged, copy: { ...copy, ...UNSENT_STATE, number: null } };
-  }
-  return { merged, copy: null };
+  return { merged, copy: buildConflictCopy(loser, merged, baseContentId) };
 };
 
 /**

@@ -1,6 +1,11 @@
 import { createDraftQuote, createQuoteTombstone } from './quote';
 import { mergeQuotes, selectQuotesToRenumber } from './quoteMerge';
-import { markAccepted, markSent, recordShare } from './quoteStatus';
+import {
+  markAccepted,
+  markSent,
+  recordShare,
+  revertToDraft,
+} from './quoteStatus';
 
 const SNAPSHOT = { issuedOn: '2027-01-15', validUntil: '2027-02-14' };
 const BASE = {
@@ -87,9 +92,42 @@ describe.each([
     });
   });
 
+  it('keeps a shared draft over a later edit', () => {
+    expect(mergeVersions(shareQuote(BASE), editNote('stale', 9))).toMatchObject(
+      {
+        merged: shareQuote(BASE),
+        copy: { note: 'stale', number: null },
+      },
+    );
+  });
+
+  it('keeps two different shared drafts under their number', () => {
+    expect(
+      mergeVersions(
+        shareQuote(editNote('later', 9)),
+        shareQuote(editNote('earlier')),
+      ),
+    ).toMatchObject({
+      merged: { note: 'later', number: 5 },
+      copy: { note: 'earlier', number: 5 },
+    });
+  });
+
+  it('keeps the number of a deleted version that was shared after a renumbering', () => {
+    const tombstone = createQuoteTombstone(shareQuote({ ...BASE, number: 6 }));
+
+    expect(mergeVersions(sendQuote(BASE), tombstone)).toMatchObject({
+      merged: { number: 5, deleted: false },
+      copy: { number: 6, deleted: true },
+    });
+  });
+
   it('makes no copy when only one phone changed the content', () => {
     expect(
-      mergeVersions(editNote('edit'), { ...shareQuote(BASE), updatedAt: 9 }),
+      mergeVersions(editNote('edit'), {
+        ...revertToDraft(sendQuote(BASE)),
+        updatedAt: 9,
+      }),
     ).toMatchObject({ merged: { note: 'edit' }, copy: null });
   });
 
