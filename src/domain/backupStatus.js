@@ -8,10 +8,16 @@ const ELAPSED_TIME_UNITS = [
   { key: 'backup:backed_up_minutes', durationMs: MINUTE_MS },
 ];
 
-/** `3 changes waiting` or `Backed up 5 minutes ago`. */
-export const describeBackup = ({ pendingCount, lastSyncedAt }, now) => {
+/** `3 changes waiting`, `2 photos waiting` or `Backed up 5 minutes ago`. */
+export const describeBackup = (
+  { pendingCount, unsentPhotoCount, lastSyncedAt },
+  now,
+) => {
   if (pendingCount > 0) {
     return t('backup:pending', { count: pendingCount });
+  }
+  if (unsentPhotoCount > 0) {
+    return t('backup:pending_photos', { count: unsentPhotoCount });
   }
   if (lastSyncedAt === null) {
     return t('backup:not_backed_up');
@@ -25,7 +31,7 @@ export const describeBackup = ({ pendingCount, lastSyncedAt }, now) => {
     : t('backup:backed_up_now');
 };
 
-/** Returns 'offline', 'over_quota', 'failed', 'current', 'syncing' or 'pending'. */
+/** Returns 'offline', 'over_quota', 'failed', 'photos_failed', 'current', 'syncing' or 'pending'. */
 export const getBackupState = ({ status, activity, isOnline }) => {
   if (!isOnline) {
     return 'offline';
@@ -33,10 +39,13 @@ export const getBackupState = ({ status, activity, isOnline }) => {
   if (activity.error) {
     return activity.error.code === 'quota_exceeded' ? 'over_quota' : 'failed';
   }
-  if (status.pendingCount === 0 && status.lastSyncedAt !== null) {
-    return 'current';
+  if (status.pendingCount > 0 || status.lastSyncedAt === null) {
+    return activity.isSyncing ? 'syncing' : 'pending';
   }
-  return activity.isSyncing ? 'syncing' : 'pending';
+  if (status.failedPhotoCount > 0) {
+    return 'photos_failed';
+  }
+  return status.unsentPhotoCount > 0 ? 'syncing' : 'current';
 };
 
 /** Returns 'restoring', 'outdated', 'offline', 'failed' or 'checking'. */
@@ -55,11 +64,11 @@ export const getRestoreState = ({ activity, needsAppUpdate, isOnline }) => {
 export const getRestorePercent = ({ step, completedCount, totalCount }) =>
   (step === 'apply' ? 50 : 0) + Math.floor((50 * completedCount) / totalCount);
 
-const getNoticeVariant = ({ kind, status }) => {
+const getNoticeVariant = ({ kind, number, sourceNumber }) => {
   if (kind === 'renumbered') {
     return 'renumbered';
   }
-  return status === 'draft' ? 'draft_copy' : 'sent_copy';
+  return number === sourceNumber ? 'sent_copy' : 'edited_copy';
 };
 
 export const describeSyncNotice = notice => {

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useAccountServices } from '../context/AccountProvider';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-/** A query of `{isEnabled, lastSyncedAt, pendingCount, needsAppUpdate}`. */
+/** A query of `{isEnabled, lastSyncedAt, pendingCount, unsentPhotoCount, failedPhotoCount, needsAppUpdate}`. */
 export const useBackupStatus = () =>
   useDatabaseQuery(
     ['backupStatus'],
@@ -16,7 +16,7 @@ export const useSyncActivity = () => {
   return useSyncExternalStore(syncService.subscribe, syncService.getActivity);
 };
 
-/** A query of `{kind, quoteId, number, sourceNumber, status}` notices about merged quotes. */
+/** A query of `{kind, quoteId, number, sourceNumber}` notices about merged quotes. */
 export const useSyncNotices = () =>
   useDatabaseQuery(
     ['syncNotices'],

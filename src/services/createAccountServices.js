@@ -26,7 +26,7 @@ export const createAccountServices = async ({ adapters, api, account }) => {
   const draftService = createDraftService({ database, quoteService });
   const syncService = createSyncService(context);
   const photoService = createPhotoService(context);
-  const photoUploadQueue = createPhotoUploadQueue(context);
+  const photoUploadQueue = createPhotoUploadQueue({ ...context, syncService });
 
   syncService.start();
   photoUploadQueue.start();

@@ -83,12 +83,16 @@ export const createPhotoTransfers = ({ database, adapters, api, account }) => {
     );
   };
 
+  const postponeDeletion = deletion =>
+    database.write(sql =>
+      rescheduleDeletion(sql, deletion.id, calculateRetry(deletion)),
+    );
+
   const attemptDeletion = async deletion => {
     const { id, fileName } = deletion;
     const { error } = await attemptRequest(() => api.photos.deletePhoto(id));
     if (error) {
-      const retry = calculateRetry(deletion);
-      await database.write(sql => rescheduleDeletion(sql, id, retry));
+      await postponeDeletion(deletion);
       return;
     }
 
@@ -103,5 +107,5 @@ export const createPhotoTransfers = ({ database, adapters, api, account }) => {
     }
   };
 
-  return { attemptUpload, attemptDeletion };
+  return { attemptUpload, attemptDeletion, postponeDeletion };
 };

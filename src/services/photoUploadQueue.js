@@ -6,15 +6,17 @@ import {
 import { countPendingChanges } from '../database/repositories/syncStateRepository';
 import { createPhotoTransfers, RETRY_BACKOFF } from './photoTransfers';
 
-// A push follows a pull, so only after one does this phone know that no other uses the photo.
+// The backup refers to a photo until the change that dropped it has been pushed.
 const findSafeDeletion = async sql => {
   const deletion = await findNextDeletion(sql);
   if (!deletion) {
     return null;
   }
-  const { backupEnabled } = await getDeviceSettings(sql);
-  const isAwaitingSync = backupEnabled && (await countPendingChanges(sql)) > 0;
-  return isAwaitingSync ? null : deletion;
+  const { backupEnabled, syncCursor } = await getDeviceSettings(sql);
+  const isBackupOutdated = backupEnabled
+    ? (await countPendingChanges(sql)) > 0
+    : syncCursor > 0;
+  return isBackupOutdated ? null : deletion;
 };
 
 /**
@@ -22,7 +24,7 @@ const findSafeDeletion = async sql => {
  * the deletion of a photo always follows an upload of it that is in flight.
  */
 export const createPhotoUploadQueue = context => {
-  const { database } = context;
+  const { database, syncService } = context;
   const { appState, clock, network } = context.adapters;
   const transfers = createPhotoTransfers(context);
   let unsubscribeFunctions = [];
@@ -40,6 +42,16 @@ export const createPhotoUploadQueue = context => {
     return delayMs > RETRY_BACKOFF.maxDelayMs ? 0 : delayMs;
   };
 
+  // Another phone may have used the photo since the last pull, which cancels the deletion.
+  const deleteAfterSync = async deletion => {
+    await syncService.syncNow();
+    if (syncService.getActivity().error) {
+      await transfers.postponeDeletion(deletion);
+    } else if ((await database.read(findSafeDeletion))?.id === deletion.id) {
+      await transfers.attemptDeletion(deletion);
+    }
+  };
+
   /** Gives the time until the next task is due, or Infinity if only an event can make one due. */
   const runDueTasks = async () => {
     while (isStarted && network.isOnline()) {
@@ -51,7 +63,7 @@ export const createPhotoUploadQueue = context => {
       const deletionDelayMs = getRemainingDelayMs(deletion);
       // Deletions go first, because they free quota for the uploads.
       if (deletionDelayMs <= 0) {
-        await transfers.attemptDeletion(deletion);
+        await deleteAfterSync(deletion);
       } else if (uploadDelayMs <= 0) {
         await transfers.attemptUpload(upload);
       } else {

@@ -1,3 +1,5 @@
+import { findQuote } from '../database/repositories/quoteRepository';
+import { UserError } from '../domain/errors';
 import { findSendError } from '../domain/quote';
 import {
   markAccepted,
@@ -7,6 +9,16 @@ import {
   undoAcceptance,
 } from '../domain/quoteStatus';
 import { readQuoteDetails, requireQuote, writeQuote } from './quoteRecords';
+import { mergeQuoteVersions } from './sync/quoteRecordType';
+
+const PRINTED_FIELDS = ['number', 'contentId', 'status'];
+
+// Sync can renumber or replace a quote while its document renders.
+const assertUnchanged = (quote, printedQuote) => {
+  if (PRINTED_FIELDS.some(field => quote[field] !== printedQuote[field])) {
+    throw new UserError('document:preview_outdated', { quoteId: quote.id });
+  }
+};
 
 export const createQuoteStatusService = ({ database, adapters }) => {
   const applyTransition = (id, transition) =>
@@ -26,12 +38,27 @@ export const createQuoteStatusService = ({ database, adapters }) => {
       return quote;
     });
 
+  /** Takes the result of `recordShare`, and merges what sync wrote while the sheet was open. */
+  const markSharedDraftSent = sharedDraft =>
+    database.write(async sql => {
+      const { id, contentId, snapshot } = sharedDraft;
+      const now = adapters.clock.now();
+      const quote = await mergeQuoteVersions(sql, {
+        local: { ...markSent(sharedDraft, { snapshot, now }), updatedAt: now },
+        remote: await findQuote(sql, id),
+        baseContentId: contentId,
+      });
+      await writeQuote(sql, quote);
+    });
+
   return {
-    /** Call before the share sheet opens, with the snapshot that the shared document printed. */
-    recordShare: (id, snapshot) =>
-      applyTransition(id, ({ quote }, now) =>
-        recordShare(quote, { snapshot, now }),
-      ),
+    /** Call before the share sheet opens, with the details that the shared document printed. */
+    recordShare: ({ quote: printedQuote, snapshot }) =>
+      applyTransition(printedQuote.id, ({ quote }, now) => {
+        assertUnchanged(quote, printedQuote);
+        return recordShare(quote, { snapshot, now });
+      }),
+    markSharedDraftSent,
     markSent: id =>
       applyTransition(id, ({ quote, snapshot }, now) =>
         markSent(quote, { snapshot, now }),

@@ -18,10 +18,7 @@ beforeEach(async () => {
 });
 
 const shareQuote = async id =>
-  statusService.recordShare(
-    id,
-    (await services.quoteService.getQuoteDetails(id)).snapshot,
-  );
+  statusService.recordShare(await services.quoteService.getQuoteDetails(id));
 
 it('counts validity from the local date of sending', async () => {
   clock.set('2027-01-31T20:30:00-08:00');

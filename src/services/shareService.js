@@ -49,20 +49,6 @@ export const createShareService = ({
     return details;
   };
 
-  // Another phone can edit or send the draft while the share sheet is open.
-  const markSentIfUnchanged = async ({ id, contentId, status }) => {
-    const currentQuote = (await quoteService.getQuoteDetails(id))?.quote;
-    if (
-      status !== 'draft' ||
-      currentQuote?.status !== 'draft' ||
-      currentQuote.contentId !== contentId
-    ) {
-      return false;
-    }
-    await quoteStatusService.markSent(id);
-    return true;
-  };
-
   /** Resolves `{isMarkedSent}`. */
   const shareDocument = async (quoteId, { extension, mimeType, writeFile }) => {
     const details = await loadSendableDetails(quoteId);
@@ -70,12 +56,14 @@ export const createShareService = ({
     const { fileName, subject, message } = document.share;
     const uri = await prepareFileUri(`${fileName}.${extension}`);
     await writeFile(document, uri);
-    await quoteStatusService.recordShare(quoteId, details.snapshot);
+    const sharedQuote = await quoteStatusService.recordShare(details);
     const outcome = await share.open({ uri, mimeType, subject, message });
-    return {
-      isMarkedSent:
-        outcome === 'completed' && (await markSentIfUnchanged(details.quote)),
-    };
+    const isMarkedSent =
+      outcome === 'completed' && sharedQuote.status === 'draft';
+    if (isMarkedSent) {
+      await quoteStatusService.markSharedDraftSent(sharedQuote);
+    }
+    return { isMarkedSent };
   };
 
   const shareQuotePdf = quoteId =>

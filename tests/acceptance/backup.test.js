@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { seedQuote } from '../../dev/seed/seedQuote';
 import { createTestAccount } from '../support/createTestAccount';
 import { createTestAdapters } from '../support/createTestAdapters';
-import { pushNewerShopRecord } from '../support/newerRecord';
+import { pushNewerRecord } from '../support/newerRecord';
 import { renderApp } from '../support/renderApp';
+import { seedPhotoQuote } from '../support/seedPhotoQuote';
 import {
   editOnOtherPhone,
   openTab,
@@ -28,6 +29,12 @@ const openSettingsWithPushFault = fault => {
   const adapters = createTestAdapters();
   adapters.connection.failRequests({ route: 'POST /sync/push', ...fault });
   return openSettings({ adapters });
+};
+
+const openSettingsWithUploadFault = status => {
+  const adapters = createTestAdapters();
+  adapters.connection.failRequests({ route: 'POST /photos', status });
+  return openSettings({ adapters, seed: seedPhotoQuote });
 };
 
 const setOnline = (adapters, isOnline) =>
@@ -64,6 +71,23 @@ describe('backup in Settings', () => {
     await pressButton(user, 'Retry');
 
     expect(adapters.server.listRecords(account.email)).toHaveLength(3);
+  });
+
+  it('counts a photo that is waiting although its quote is backed up', async () => {
+    await openSettingsWithUploadFault(500);
+
+    expect(await screen.findByText('1 photo waiting')).toBeOnTheScreen();
+  });
+
+  it('uploads a failed photo on Retry', async () => {
+    const { user, adapters, account } = await openSettingsWithUploadFault(413);
+    await screen.findByText(/^The upload didn’t finish/);
+
+    adapters.connection.clearFaults();
+    await pressButton(user, 'Retry');
+    await screen.findByText('Backed up just now');
+
+    expect(adapters.server.listPhotos(account.email)).toHaveLength(1);
   });
 
   it('says when the account is over its quota', async () => {
@@ -103,8 +127,9 @@ describe('backup in Settings', () => {
 
       await act(async () => {
         const otherAdapters = createTestAdapters({ server: adapters.server });
-        await pushNewerShopRecord(
+        await pushNewerRecord(
           await createTestAccount({ adapters: otherAdapters }),
+          'shop',
         );
       });
 

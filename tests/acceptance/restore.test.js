@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { seedQuote } from '../../dev/seed/seedQuote';
 import { createTestAccount } from '../support/createTestAccount';
 import { createTestAdapters } from '../support/createTestAdapters';
-import { pushNewerShopRecord } from '../support/newerRecord';
+import { pushNewerRecord } from '../support/newerRecord';
 import { renderApp } from '../support/renderApp';
 import { openTab, pressButton } from '../support/settingsDriver';
 
@@ -87,7 +87,7 @@ describe('signing in on a new phone', () => {
 
   it('asks for an update when a newer app backed up the shop', async () => {
     const { firstPhone, adapters } = await backUpShop();
-    await pushNewerShopRecord(firstPhone);
+    await pushNewerRecord(firstPhone, 'shop');
 
     await startNewPhone(adapters);
 

@@ -2,11 +2,11 @@ import { v4 as createUuid } from 'uuid';
 
 import { SCHEMA_VERSION } from '../../src/services/sync/recordTypes';
 
-/** Rewrites the shop on the server as a newer app version would. Takes `createTestAccount`'s result. */
-export const pushNewerShopRecord = async ({ adapters, api, account }) => {
-  const { kind, id, revision, data } = adapters.server
+/** Rewrites a record of `kind` on the server as a newer app version would. Takes `createTestAccount`'s result. */
+export const pushNewerRecord = async ({ adapters, api, account }, kind) => {
+  const { id, revision, data } = adapters.server
     .listRecords(account.email)
-    .find(record => record.kind === 'shop');
+    .find(record => record.kind === kind);
   await api.sync.pushChanges([
     {
       kind,

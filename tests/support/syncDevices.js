@@ -33,3 +33,25 @@ export const listStoredQuotes = async ({ services: { quoteService } }) => {
   );
   return quotes.sort((first, second) => first.number - second.number);
 };
+
+/** Resolves once the work that needs no timer, such as a due photo transfer, has finished. */
+export const flushBackgroundWork = () =>
+  new Promise(resolve => setImmediate(resolve));
+
+/** Copies the account's data on the in-memory server, and returns a function that restores the copy. */
+export const backUpServer = ({ adapters: { server }, account: { email } }) => {
+  const account = server.getState().accountsByEmail.get(email);
+  const { latestRevision } = account;
+  const records = [...account.recordsByKey];
+  const photos = [...account.photosById];
+  return ({ increasesEpoch = true } = {}) =>
+    Object.assign(account, {
+      latestRevision,
+      recordsByKey: new Map(records),
+      photosById: new Map(photos),
+      syncEpoch: account.syncEpoch + Number(increasesEpoch),
+    });
+};
+
+export const listServerPhotoIds = ({ adapters, account }) =>
+  adapters.server.listPhotos(account.email).map(({ id }) => id);

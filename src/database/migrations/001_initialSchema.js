@@ -221,6 +221,9 @@ export default [
   )`,
   'CREATE INDEX incoming_records_by_version ON incoming_records (schema_version, kind)',
 
+  // The server may have lost these photos. They upload again once every change has been pushed.
+  'CREATE TABLE photos_at_risk (id TEXT PRIMARY KEY NOT NULL REFERENCES photos ON DELETE CASCADE)',
+
   `CREATE TABLE sync_notices (
     quote_id TEXT NOT NULL REFERENCES quotes,
     kind TEXT NOT NULL CHECK (kind IN ('conflict_copy', 'renumbered')),

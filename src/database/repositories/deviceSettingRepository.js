@@ -6,6 +6,7 @@ const DEFAULT_SETTINGS = {
   restoreCompleted: 0,
   consistencyCheckDue: 1,
   syncCursor: 0,
+  syncEpoch: 0,
   lastSyncedAt: null,
 };
 

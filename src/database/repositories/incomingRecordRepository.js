@@ -68,6 +68,9 @@ export const deleteIncomingRecords = (sql, kind, ids) =>
     [kind, ids],
   );
 
+export const deleteAllIncomingRecords = sql =>
+  sql.execute('DELETE FROM incoming_records');
+
 export const hasUnsupportedRecord = async (
   sql,
   { kinds, maxSchemaVersion },

@@ -44,3 +44,15 @@ export const markPhotosPending = (sql, photoIds) =>
      WHERE id IN ${ID_LIST}`,
     [photoIds],
   );
+
+export const listStoredPhotoIds = async (sql, photoIds) =>
+  (
+    await sql.execute(`SELECT id FROM photos WHERE id IN ${ID_LIST}`, [
+      photoIds,
+    ])
+  ).map(({ id }) => id);
+
+export const listFailedPhotoIds = async sql =>
+  (
+    await sql.execute("SELECT id FROM photos WHERE upload_state = 'failed'")
+  ).map(({ id }) => id);

@@ -5,7 +5,7 @@ export const insertSyncNotices = (sql, notices) =>
 
 export const listSyncNotices = sql =>
   sql.execute(
-    `SELECT quote_id, kind, source_number, number, status
+    `SELECT quote_id, kind, source_number, number
      FROM sync_notices CROSS JOIN quotes ON quotes.id = quote_id
      WHERE NOT deleted ORDER BY number, kind`,
   );

@@ -11,19 +11,12 @@ const PUSHABLE_STATES = `sync_states INDEXED BY sync_states_pending
 export const markRecordChanged = (sql, kind, id) =>
   upsertRows(sql, 'sync_states', [{ kind, id, changeId: createUuid() }]);
 
-export const markAllRecordsChanged = async sql => {
-  const rows = await sql.execute('SELECT kind, id FROM sync_states');
-  await upsertRows(
-    sql,
-    'sync_states',
-    rows.map(row => ({
-      ...row,
-      revision: 0,
-      baseContentId: null,
-      changeId: createUuid(),
-    })),
+/** Each record keeps its last change id, so that a phone can tell who already has that change. */
+export const markAllRecordsUnsent = sql =>
+  sql.execute(
+    `UPDATE sync_states
+     SET revision = 0, base_content_id = NULL, change_id = coalesce(change_id, change_history ->> '$[#-1]')`,
   );
-};
 
 export const countPendingChanges = async sql => {
   const [{ changeCount }] = await sql.execute(

@@ -12,7 +12,7 @@ import {
   listIncomingKinds,
   listIncomingRecords,
 } from '../../database/repositories/incomingRecordRepository';
-import { markPhotosPending } from '../../database/repositories/photoReferenceRepository';
+import { markPhotosAtRisk } from '../../database/repositories/photoRiskRepository';
 import {
   findQuote,
   listQuotesWithRepeatedNumbers,
@@ -22,6 +22,7 @@ import {
   saveSyncStates,
 } from '../../database/repositories/syncStateRepository';
 import { selectQuotesToRenumber } from '../../domain/quoteMerge';
+import { listAffectedPhotoIds } from './photoRecovery';
 import { saveResolvedQuote } from './quoteRecordType';
 import { RECORD_TYPES, SCHEMA_VERSION } from './recordTypes';
 
@@ -62,18 +63,10 @@ const resolveRecord = async (
   };
 };
 
-// The other phone may have deleted these from the server while this phone still uses them.
-const reuploadPhotos = async (sql, photos, hasPhotoFile) => {
-  for (const photo of photos) {
-    if (await hasPhotoFile(photo)) {
-      await markPhotosPending(sql, [photo.id]);
-    }
-  }
-};
-
-const applyBatch = async (sql, type, records, hasPhotoFile) => {
-  const droppedPhotos = await type.listDroppedPhotos(
+const applyBatch = async (sql, type, records) => {
+  const affectedPhotoIds = await listAffectedPhotoIds(
     sql,
+    type,
     records.map(({ data }) => data.value),
   );
   const values = [];
@@ -92,7 +85,7 @@ const applyBatch = async (sql, type, records, hasPhotoFile) => {
   }
   await type.saveValues(sql, values);
   await saveSyncStates(sql, states);
-  await reuploadPhotos(sql, droppedPhotos, hasPhotoFile);
+  await markPhotosAtRisk(sql, affectedPhotoIds);
   await deleteIncomingRecords(
     sql,
     type.kind,
@@ -125,7 +118,6 @@ const enforceCrossRecordRules = async sql => {
  */
 export const applyRecords = async ({
   database,
-  hasPhotoFile,
   isCanceled,
   reportProgress,
 }) => {
@@ -145,7 +137,7 @@ export const applyRecords = async ({
       const records = await listIncomingRecords(sql, page);
       const applicableRecords = await type.filterApplicable(sql, records);
       if (applicableRecords.length > 0) {
-        await applyBatch(sql, type, applicableRecords, hasPhotoFile);
+        await applyBatch(sql, type, applicableRecords);
       }
       return records;
     });

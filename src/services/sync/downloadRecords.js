@@ -4,32 +4,44 @@ import {
 } from '../../database/repositories/deviceSettingRepository';
 import {
   countIncomingRecords,
+  deleteAllIncomingRecords,
   saveIncomingRecords,
 } from '../../database/repositories/incomingRecordRepository';
-import { markAllRecordsChanged } from '../../database/repositories/syncStateRepository';
+import { markAllPhotosAtRisk } from '../../database/repositories/photoRiskRepository';
+import { markAllRecordsUnsent } from '../../database/repositories/syncStateRepository';
 
 const MAX_PAGE_SIZE = 500;
-const SLOW_CONNECTION_PAGE_SIZE = 25;
+const SMALL_PAGE_SIZE = 25;
+
+const isServerRestored = (page, { syncCursor, syncEpoch }) =>
+  page.epoch > syncEpoch || page.latestRevision < syncCursor;
+
+/** Makes this phone compare every record with a server that was restored from an older backup. */
+const resetSyncState = async (sql, syncEpoch) => {
+  await deleteAllIncomingRecords(sql);
+  await markAllRecordsUnsent(sql);
+  await markAllPhotosAtRisk(sql);
+  await saveDeviceSettings(sql, { syncCursor: 0, syncEpoch });
+};
 
 /** Stores the server's new records in incoming_records. Each page commits with its cursor. */
 export const downloadRecords = async ({
   database,
   api,
-  isSlowConnection,
+  usesSmallRequests,
   isCanceled,
   reportProgress,
 }) => {
-  const limit = isSlowConnection ? SLOW_CONNECTION_PAGE_SIZE : MAX_PAGE_SIZE;
+  const limit = usesSmallRequests ? SMALL_PAGE_SIZE : MAX_PAGE_SIZE;
   while (!isCanceled()) {
-    const { syncCursor } = await database.read(getDeviceSettings);
-    const page = await api.sync.pullRecords({ cursor: syncCursor, limit });
+    const settings = await database.read(getDeviceSettings);
+    const page = await api.sync.pullRecords({
+      cursor: settings.syncCursor,
+      limit,
+    });
 
-    // The server was restored from an older backup, so it needs this phone's records again.
-    if (page.latestRevision < syncCursor) {
-      await database.write(async sql => {
-        await markAllRecordsChanged(sql);
-        await saveDeviceSettings(sql, { syncCursor: 0 });
-      });
+    if (isServerRestored(page, settings)) {
+      await database.write(sql => resetSyncState(sql, page.epoch));
       continue;
     }
     if (page.records.length > 0) {

@@ -11,7 +11,7 @@ import {
 import { RECORD_TYPES, SCHEMA_VERSION } from './recordTypes';
 
 const MAX_BATCH_SIZE = 200;
-const SLOW_CONNECTION_BATCH_SIZE = 10;
+const SMALL_BATCH_SIZE = 10;
 // At three bytes a character, a batch stays under the server's 8 MiB request limit.
 const MAX_BATCH_CHARACTER_COUNT = 2000000;
 const CHANGE_HISTORY_LENGTH = 10;
@@ -91,10 +91,8 @@ const saveResults = async (sql, changes, results) => {
 };
 
 /** Pushes one batch. Resolves false when there was nothing to push. */
-export const pushChanges = async ({ database, api, isSlowConnection }) => {
-  const batchSize = isSlowConnection
-    ? SLOW_CONNECTION_BATCH_SIZE
-    : MAX_BATCH_SIZE;
+export const pushChanges = async ({ database, api, usesSmallRequests }) => {
+  const batchSize = usesSmallRequests ? SMALL_BATCH_SIZE : MAX_BATCH_SIZE;
   const changes = await database.write(sql => prepareBatch(sql, batchSize));
   if (changes.length === 0) {
     return false;

@@ -70,7 +70,8 @@ export const saveResolvedQuote = async (sql, quote) => {
   await markRecordChanged(sql, 'quote', quote.id);
 };
 
-const mergeValues = async (sql, versions) => {
+/** Stores the conflict copy, if there is one, and returns the merged quote for the caller to store. */
+export const mergeQuoteVersions = async (sql, versions) => {
   const { merged, copy } = mergeQuotes(versions);
   if (copy) {
     await saveResolvedQuote(sql, { ...copy, id: createUuid() });
@@ -110,7 +111,8 @@ export const QUOTE_RECORD_TYPE = {
   kind: 'quote',
   findValue: findQuote,
   saveValues,
-  mergeValues,
+  mergeValues: mergeQuoteVersions,
   filterApplicable,
+  listPhotos: listQuotePhotos,
   listDroppedPhotos,
 };

@@ -30,6 +30,7 @@ const defineShopOwnedType = (kind, findValue, saveValues) => ({
   mergeValues,
   filterApplicable: async (sql, records) =>
     (await findShop(sql)) ? records : [],
+  listPhotos: () => [],
   listDroppedPhotos: () => [],
 });
 
@@ -39,6 +40,7 @@ const SHOP_RECORD_TYPE = {
   saveValues: (sql, [shop]) => saveShop(sql, shop, { isRemote: true }),
   mergeValues,
   filterApplicable: (sql, records) => records,
+  listPhotos: ({ logo }) => (logo ? [logo] : []),
   listDroppedPhotos: async (sql, [remoteShop]) => {
     const localLogo = (await findShop(sql))?.logo;
     return localLogo && localLogo.id !== remoteShop.logo?.id ? [localLogo] : [];

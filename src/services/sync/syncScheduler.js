@@ -7,6 +7,12 @@ import { runSync } from './runSync';
 const EDIT_DELAY_MS = 500;
 const BACKOFF = { initialDelayMs: 2000, maxDelayMs: 5 * 60 * 1000 };
 
+// A full page can time out on a weak signal, and a proxy can refuse a full batch. A batch over the
+// quota keeps its size, because the deletes in it make room for the other changes.
+const isRequestSizeError = error =>
+  error?.code === 'timeout' ||
+  (error?.status === 413 && error.code !== 'quota_exceeded');
+
 /** Runs one sync at a time: after edits, on foreground, on reconnect and on server events. */
 export const createSyncScheduler = ({
   database,
@@ -42,8 +48,7 @@ export const createSyncScheduler = ({
         api,
         clock,
         hasPhotoFile,
-        // Full pages may never finish within the timeout on a weak signal.
-        isSlowConnection: activity.error?.code === 'timeout',
+        usesSmallRequests: isRequestSizeError(activity.error),
         isCanceled: () => isStopped,
         reportProgress: progress => setActivity({ progress }),
       });

@@ -3,6 +3,11 @@ import {
   saveDeviceSettings,
 } from '../../database/repositories/deviceSettingRepository';
 import { hasUnsupportedRecord } from '../../database/repositories/incomingRecordRepository';
+import { countUnsentPhotos } from '../../database/repositories/photoQueueRepository';
+import {
+  listFailedPhotoIds,
+  markPhotosPending,
+} from '../../database/repositories/photoReferenceRepository';
 import {
   deleteSyncNotice,
   listSyncNotices,
@@ -23,6 +28,8 @@ const readBackupStatus = async sql => {
     isEnabled: Boolean(backupEnabled),
     lastSyncedAt,
     pendingCount: backupEnabled ? await countPendingChanges(sql) : 0,
+    unsentPhotoCount: await countUnsentPhotos(sql),
+    failedPhotoCount: (await listFailedPhotoIds(sql)).length,
     needsAppUpdate: await hasUnsupportedRecord(sql, SUPPORTED_RECORDS),
   };
 };
@@ -48,6 +55,13 @@ export const createSyncService = ({ database, adapters, api, account }) => {
     setBackupEnabled: async backupEnabled => {
       await database.write(sql => saveDeviceSettings(sql, { backupEnabled }));
       scheduler.syncNow();
+    },
+    /** Syncs, and gives failed photo uploads new attempts. */
+    retryBackup: async () => {
+      await database.write(async sql =>
+        markPhotosPending(sql, await listFailedPhotoIds(sql)),
+      );
+      await scheduler.syncNow();
     },
     listNotices: () => database.read(listSyncNotices),
     dismissNotice: notice =>

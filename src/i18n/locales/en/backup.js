@@ -6,7 +6,7 @@ export default {
     'Quotes, customers and rates stay on this phone. Photos and your logo still upload.',
   turn_off_title: 'Turn off backup?',
   turn_off_message:
-    'New work won’t reach your other phones, and is gone if this phone is lost. What’s already backed up stays in your account.',
+    'New work won’t reach your other phones, and is gone if this phone is lost. What’s already backed up stays in your account, and so do photos you remove.',
   turn_off: 'Turn off',
   keep_on: 'Keep it on',
 
@@ -20,11 +20,15 @@ export default {
   not_backed_up: 'Not backed up yet',
   pending_one: '1 change waiting',
   pending_other: '{{count, number}} changes waiting',
+  pending_photos_one: '1 photo waiting',
+  pending_photos_other: '{{count, number}} photos waiting',
   state_current: 'Your quotes, customers and rates are safe.',
   state_syncing: 'Backing up now…',
   state_pending: 'Saved on this phone.',
   state_offline: 'You’re offline. Backup continues when you’re connected.',
   state_failed: 'Backup didn’t finish. {{reason}}',
+  state_photos_failed:
+    'The upload didn’t finish. Everything else is backed up.',
   state_over_quota:
     'Your account’s backup space is full. Delete drafts you don’t need, then retry.',
   update_title: 'Update Coatbook',
@@ -47,9 +51,9 @@ export default {
   restore_percent: '{{percent}}% restored',
   restore_paused: 'Paused at {{percent}}%. It picks up from here.',
 
-  notice_draft_copy_title: '{{source}} was changed on two phones',
-  notice_draft_copy_message:
-    'Nothing was lost. The other version is now draft {{number}}.',
+  notice_edited_copy_title: '{{source}} was changed on two phones',
+  notice_edited_copy_message:
+    'Nothing was lost. The other version is now {{number}}.',
   notice_sent_copy_title: '{{source}} was sent from two phones',
   notice_sent_copy_message:
     'Both versions are kept. Check which one your customer is going by.',

@@ -1,0 +1,19 @@
+import { ID_LIST } from '../rows';
+
+/** Ignores those of `photoIds` that no quote or shop uses. */
+export const markPhotosAtRisk = (sql, photoIds) =>
+  sql.execute(
+    `INSERT OR IGNORE INTO photos_at_risk SELECT id FROM photos WHERE id IN ${ID_LIST}`,
+    [photoIds],
+  );
+
+export const markAllPhotosAtRisk = sql =>
+  sql.execute('INSERT OR IGNORE INTO photos_at_risk SELECT id FROM photos');
+
+export const listPhotosAtRisk = sql =>
+  sql.execute(
+    'SELECT id, file_name FROM photos_at_risk CROSS JOIN photos USING (id)',
+  );
+
+export const clearPhotosAtRisk = sql =>
+  sql.execute('DELETE FROM photos_at_risk');
