@@ -22,7 +22,6 @@ const TextField = ({
   hint,
   error,
   multiline = false,
-  editable = true,
   autoFocus = false,
   onFocus,
   onBlur,
@@ -63,7 +62,6 @@ const TextField = ({
       <View
         style={[
           styles.frame,
-          !editable && styles.readOnly,
           isFocused && styles.focused,
           error && styles.invalid,
         ]}
@@ -75,7 +73,6 @@ const TextField = ({
           accessibilityHint={error || hint}
           autoFocus={focusesOnMount}
           multiline={multiline}
-          readOnly={!editable}
           // The iOS number pads have no return key; this adds a Done button above them.
           returnKeyType={multiline ? undefined : 'done'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -115,7 +112,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  readOnly: { backgroundColor: colors.fieldFill },
   focused: {
     borderColor: colors.primary,
     boxShadow: `0 0 0 3px ${colors.primaryTint}`,

@@ -1,6 +1,5 @@
 export const colors = {
   primary: '#B53A0B',
-  primaryPressed: '#942F08',
   primaryText: '#A23309',
   primaryTint: '#FBE9E0',
   primaryMuted: '#F0C3AD',
