@@ -32,8 +32,11 @@ export const useMarkAcceptedAction = quote => {
 
   const undoMutation = useDialogMutation({
     mutationFn: quoteId => quoteStatusService.undoAcceptance(quoteId),
-    onSuccess: () =>
-      showToast({ message: t('acceptance_undone'), tone: 'info' }),
+    onSuccess: async () => {
+      showToast({ message: t('acceptance_undone'), tone: 'info' });
+      // The button returns where Undo was, so it stays busy for the rest of a double tap.
+      await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    },
   });
 
   const { mutate, isPending } = useDialogMutation({
@@ -50,7 +53,7 @@ export const useMarkAcceptedAction = quote => {
       }),
   });
 
-  return { onPress: mutate, busy: isPending };
+  return { onPress: mutate, busy: isPending || undoMutation.isPending };
 };
 
 export const useRevertAction = quote => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openQuoteDetail } from '../support/quoteHistory';
 
@@ -34,6 +34,31 @@ describe('Undo after Mark accepted', () => {
     await advanceTime(1000);
 
     expect(screen.getByLabelText(/^Accepted: 10:00/)).toBeOnTheScreen();
+  });
+
+  it('does not accept again when a double tap on Undo reaches Mark accepted', async () => {
+    const { advanceTime, press } = await acceptQuote();
+    await advanceTime(1000);
+
+    await press('Undo');
+    await press('Mark accepted');
+    await advanceTime(1000);
+
+    expect(screen.getByText('Back to sent')).toBeOnTheScreen();
+  });
+
+  it('works from the list, after leaving the quote', async () => {
+    const { advanceTime, press } = await acceptQuote();
+    await press('Back');
+    await advanceTime(1000);
+
+    await press('Undo');
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Q-0001/ })).toHaveTextContent(
+        /Sent$/,
+      ),
+    );
   });
 
   it('is gone after 10 seconds', async () => {

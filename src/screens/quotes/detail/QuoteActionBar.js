@@ -36,10 +36,9 @@ const DraftButtons = ({ quote, canSend }) => {
   );
 };
 
-const SentButtons = ({ quote }) => {
+const SentButtons = ({ quote, markAcceptedAction }) => {
   const { t } = useTranslation('quotes');
   const revertAction = useRevertAction(quote);
-  const markAcceptedAction = useMarkAcceptedAction(quote);
 
   return (
     <Row align="stretch">
@@ -59,6 +58,9 @@ const SentButtons = ({ quote }) => {
 };
 
 const QuoteActionBar = ({ quote, canSend }) => {
+  // Called here because SentButtons is unmounted while Undo is offered.
+  const markAcceptedAction = useMarkAcceptedAction(quote);
+
   if (quote.status === 'accepted') {
     return null;
   }
@@ -67,7 +69,7 @@ const QuoteActionBar = ({ quote, canSend }) => {
       {quote.status === 'draft' ? (
         <DraftButtons quote={quote} canSend={canSend} />
       ) : (
-        <SentButtons quote={quote} />
+        <SentButtons quote={quote} markAcceptedAction={markAcceptedAction} />
       )}
     </BottomActionBar>
   );
