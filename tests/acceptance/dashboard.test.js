@@ -122,7 +122,8 @@ describe('figures', () => {
 
   it('opens the unfiltered history from a period without quotes', async () => {
     const { press } = await renderQuoteHistory([HISTORY[0]]);
-    await press('Sent: 0 quotes');
+    await press('Quotes', 'tab');
+    await press('Draft', 'radio');
     await press('Dashboard', 'tab');
 
     await press('See all quotes');

@@ -20,10 +20,9 @@ const TotalRow = ({ label, value, variant = 'title' }) => {
       aria-label={t('labeled_value', { label, value })}
       wrap
       gap={0}
-      style={styles.totalRow}
     >
       <AppText color={colors.textSecondary}>{label}</AppText>
-      <AppText variant={variant} tabular>
+      <AppText variant={variant} tabular style={styles.total}>
         {value}
       </AppText>
     </Row>
@@ -95,7 +94,7 @@ const styles = StyleSheet.create({
   avatar: { alignSelf: 'flex-start' },
   identity: { flex: 1 },
   badges: { marginTop: spacing.xs },
-  totalRow: { justifyContent: 'space-between', columnGap: spacing.sm },
+  total: { marginLeft: 'auto', paddingLeft: spacing.sm },
 });
 
 export default CustomerSummary;

@@ -29,6 +29,25 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
   const isPeriodEmpty = Object.values(counts).every(count => count === 0);
   const openQuotes = filters => navigation.navigate('Quotes', { filters });
 
+  if (isPeriodEmpty) {
+    return (
+      <>
+        {' '}
+        <Card>
+          <EmptyState
+            compact
+            illustration="quotes"
+            title={t(`empty_${period}`)}
+            message={t('empty_period_message')}
+            actionLabel={t('empty_period_action')}
+            onAction={() => openQuotes({})}
+          />
+        </Card>
+        <FollowUpSection followUps={dashboard.followUps} />
+      </>
+    );
+  }
+
   return (
     <>
       <StatusCounts
@@ -47,20 +66,7 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
           })}
         />
       ))}
-      {isPeriodEmpty ? (
-        <Card>
-          <EmptyState
-            compact
-            illustration="quotes"
-            title={t(`empty_${period}`)}
-            message={t('empty_period_message')}
-            actionLabel={t('empty_period_action')}
-            onAction={() => openQuotes({})}
-          />
-        </Card>
-      ) : (
-        <WeeklyChartCard dashboard={dashboard} />
-      )}
+      <WeeklyChartCard dashboard={dashboard} />
       <FollowUpSection followUps={dashboard.followUps} />
     </>
   );

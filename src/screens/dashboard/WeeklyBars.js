@@ -13,6 +13,8 @@ import WeekSelector from './WeekSelector';
 
 const PLOT_HEIGHT = 112;
 const PLOT_TOP_INSET = 10;
+// A week of zero keeps a sliver of a bar, which shows when it is selected.
+const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_RATIO = 0.66;
 const DATE_LABEL_WIDTH = 52;
@@ -72,6 +74,7 @@ const WeeklyBars = ({
             maxValue={maximumCents}
             noOfSections={2}
             barWidth={barWidth}
+            minHeight={MIN_BAR_HEIGHT}
             spacing={barGap}
             initialSpacing={0}
             endSpacing={0}

@@ -53,12 +53,10 @@ const QuoteFilterBar = ({ filters, onChange }) => {
         />
         {!hasDatesChip && <IconButton {...datesButtonProps} />}
       </Row>
-      <Row wrap gap={0} style={[styles.chips, styles.filterRow]}>
-        <Row
-          wrap
+      <View style={[styles.chips, styles.filterRow]}>
+        <View
           role="radiogroup"
           aria-label={t('status_filter')}
-          gap={0}
           style={styles.chips}
         >
           {STATUS_OPTIONS.map(option => (
@@ -69,7 +67,7 @@ const QuoteFilterBar = ({ filters, onChange }) => {
               onPress={() => onChange({ status: option })}
             />
           ))}
-        </Row>
+        </View>
         {hasDatesChip && (
           <Chip
             role="button"
@@ -77,7 +75,7 @@ const QuoteFilterBar = ({ filters, onChange }) => {
             {...datesButtonProps}
           />
         )}
-      </Row>
+      </View>
       {rangeText ? (
         <Chip
           label={rangeText}
@@ -96,7 +94,12 @@ const styles = StyleSheet.create({
   bar: { marginBottom: -spacing.xs },
   search: { flex: 1 },
   filterRow: { marginTop: spacing.sm },
-  chips: { maxWidth: '100%', columnGap: CHIP_GAP },
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: CHIP_GAP,
+  },
   activeRange: { alignSelf: 'flex-start' },
 });
 
