@@ -124,8 +124,9 @@ export const saveCustomers = (sql, customers) =>
 
 /** Restores each deleted customer that a quote refers to, and returns their ids. */
 export const restoreReferencedCustomers = async sql => {
+  // A restoration is not an edit, so updated_at = 0 lets any concurrent edit win over it.
   const rows = await sql.execute(
-    `UPDATE customers SET deleted = 0
+    `UPDATE customers SET deleted = 0, updated_at = 0
      WHERE deleted = 1 AND EXISTS (SELECT 1 FROM quotes WHERE customer_id = customers.id)
      RETURNING id`,
   );

@@ -103,6 +103,25 @@ it('restores a deleted customer that a quote refers to', async () => {
   ).toMatchObject({ name: 'Apex' });
 });
 
+it('keeps a third phone’s edit of a customer that was deleted and restored', async () => {
+  const third = await openSecondDevice(first);
+  third.adapters.network.setOnline(false);
+  await third.services.customerService.saveCustomer({
+    id: unusedCustomer.id,
+    name: 'Edited',
+  });
+  await second.services.customerService.deleteCustomer(unusedCustomer.id);
+  await seedQuote(first.services, { customerId: unusedCustomer.id });
+  await reconnectDevices();
+
+  third.adapters.network.setOnline(true);
+  await syncDevices(third);
+
+  expect(
+    await third.services.customerService.getCustomer(unusedCustomer.id),
+  ).toMatchObject({ name: 'Edited' });
+});
+
 it('keeps the later edit of the shop', async () => {
   await first.services.shopService.saveShop({ name: 'Earlier' });
   await second.services.shopService.saveShop({ name: 'Later' });

@@ -38,6 +38,14 @@ const listLostSentDocuments = ({ history, server }) =>
     ...history.reverted,
   ]);
 
+const listLostSharedDocuments = ({ history, server }) =>
+  listMissingDocuments(history.shared, [
+    ...[...server.quotes, ...history.replaced, ...history.deleted].filter(
+      ({ snapshot }) => snapshot !== null,
+    ),
+    ...history.reverted,
+  ]);
+
 const listLostAcceptances = ({ history, server }) =>
   listMissingDocuments(history.accepted, [
     ...server.quotes.filter(({ status }) => status === 'accepted'),
@@ -70,9 +78,13 @@ const listQuotesOfDeletedCustomers = ({ server }) =>
     ({ customerId }) => server.recordsById[customerId]?.deleted,
   );
 
-const listOverwrittenLaterEdits = ({ history, server }) =>
-  history.savedRecords.filter(
-    ({ id, updatedAt }) => updatedAt > server.recordsById[id].updatedAt,
+const listLostRecordEdits = ({ history, server }) =>
+  [...history.lastMarkersByRecordId].filter(
+    ([id, marker]) =>
+      ![
+        ...Object.values(server.recordsById[id]),
+        ...history.deletedMarkers,
+      ].includes(marker),
   );
 
 const listMissingPhotos = (photos, server) =>
@@ -98,6 +110,10 @@ export const SYNC_INVARIANTS = [
   ['no change or photo is waiting', listUnfinishedBackups],
   ['all content that no user deleted is kept', listLostEdits],
   ['every sent document that no user reverted is kept', listLostSentDocuments],
+  [
+    'every shared document that no user knowingly changed is kept',
+    listLostSharedDocuments,
+  ],
   ['every acceptance that no user undid is kept', listLostAcceptances],
   [
     'every number that a customer may have seen stays reserved',
@@ -108,7 +124,10 @@ export const SYNC_INVARIANTS = [
     listDraftsWithUsedNumbers,
   ],
   ['no quote refers to a deleted customer', listQuotesOfDeletedCustomers],
-  ['no earlier change replaces a later edit', listOverwrittenLaterEdits],
+  [
+    'the shop, customers and price list keep their last edit',
+    listLostRecordEdits,
+  ],
   ['the server has every photo that no user removed', listLostPhotos],
   [
     'the server has every photo and logo in use that a device has',

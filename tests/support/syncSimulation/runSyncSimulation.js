@@ -121,6 +121,7 @@ export const runSyncSimulation = async seed => {
   const devices = await openDevices(seed % 3 === 0 ? 3 : 2);
   const history = {
     edited: [],
+    replaced: [],
     deleted: [],
     shared: [],
     sent: [],
@@ -128,7 +129,8 @@ export const runSyncSimulation = async seed => {
     accepted: [],
     undone: [],
     removedPhotos: [],
-    savedRecords: [],
+    deletedMarkers: [],
+    lastMarkersByRecordId: new Map(),
   };
   let restoreServer;
 

@@ -10,6 +10,12 @@ const startSync = ({ services }) => {
 const changeNetwork = ({ adapters, choice }) =>
   adapters.network.setOnline(choice % 2 === 0);
 
+const syncAndGoOffline = async step => {
+  step.adapters.network.setOnline(true);
+  await finishSync(step);
+  step.adapters.network.setOnline(false);
+};
+
 const changeBackupSwitch = ({ services, choice }) =>
   services.syncService.setBackupEnabled(choice % 4 !== 0);
 
@@ -35,8 +41,9 @@ const restartDuringSync = async step => {
 
 /** `[weight, action]` pairs. */
 export const SYSTEM_ACTIONS = [
-  [8, finishSync],
-  [3, startSync],
+  [3, finishSync],
+  [2, startSync],
+  [7, syncAndGoOffline],
   [4, changeNetwork],
   [1, changeBackupSwitch],
   [2, dropPushResponse],

@@ -19,7 +19,7 @@ import { getPhotoDirectoryUri } from '../../../src/services/accountStorage';
 // An action takes a step: a device's fields, `history`, a random integer `choice` and a unique `marker`.
 
 // Every device works on the newest few quotes, so that changes often conflict.
-const CONTESTED_QUOTE_COUNT = 3;
+const CONTESTED_QUOTE_COUNT = 2;
 const JPEG_SIGNATURE = Uint8Array.of(0xff, 0xd8, 0xff);
 const LINE_BUILDERS = [
   buildFixedLine,
@@ -29,17 +29,26 @@ const LINE_BUILDERS = [
 
 const pickItem = (items, { choice }) => items[choice % items.length];
 
-const pickQuoteId = async step => {
-  const { items } = await step.services.quoteService.listQuotes(
-    {},
-    { limit: CONTESTED_QUOTE_COUNT },
-  );
-  return pickItem(items, step).id;
-};
-
 const pickCustomerId = async step =>
   pickItem((await step.services.customerService.listCustomers()).items, step)
     .id;
+
+const createQuote = async step => {
+  const quote = await seedQuote(step.services, {
+    customerId: await pickCustomerId(step),
+    note: step.marker,
+  });
+  step.history.edited.push(quote);
+  return quote;
+};
+
+const pickQuoteId = async (step, status = 'draft') => {
+  const { items } = await step.services.quoteService.listQuotes(
+    { status },
+    { limit: CONTESTED_QUOTE_COUNT },
+  );
+  return (pickItem(items, step) ?? (await createQuote(step))).id;
+};
 
 const pickPriceListItem = async step =>
   pickItem(await step.services.priceListService.listItems(), step);
@@ -54,21 +63,17 @@ const writePhotoFile = async ({ adapters: { files }, account }) => {
   return { id, fileName, width: 4, height: 3 };
 };
 
-const createQuote = async step =>
-  step.history.edited.push(
-    await seedQuote(step.services, {
-      customerId: await pickCustomerId(step),
-      note: step.marker,
-    }),
-  );
-
 // Every edit appends its marker to the note, so a note shows which versions it descends from.
-const editQuote = async (step, quoteId, update = quote => quote) =>
-  step.history.edited.push(
-    await step.services.quoteService.updateDraft(quoteId, quote => ({
-      ...update(quote),
-      note: quote.note + step.marker,
-    })),
+const editQuote = async (
+  { services, history, marker },
+  quoteId,
+  update = quote => quote,
+) =>
+  history.edited.push(
+    await services.quoteService.updateDraft(quoteId, quote => {
+      history.replaced.push(quote);
+      return { ...update(quote), note: quote.note + marker };
+    }),
   );
 
 const editNote = async step => editQuote(step, await pickQuoteId(step));
@@ -128,26 +133,41 @@ const shareQuote = async step => {
   }
 };
 
-const applyTransition = async (step, transition) =>
-  step.services.quoteStatusService[transition](await pickQuoteId(step));
+const applyTransition = async (step, status, transition) =>
+  step.services.quoteStatusService[transition](await pickQuoteId(step, status));
 
 const sendQuote = async step =>
-  step.history.sent.push(await applyTransition(step, 'markSent'));
+  step.history.sent.push(await applyTransition(step, 'draft', 'markSent'));
+
+const editAndSendQuote = async step => {
+  await editNote(step);
+  await sendQuote(step);
+};
 
 const revertQuote = async step =>
-  step.history.reverted.push(await applyTransition(step, 'revertToDraft'));
+  step.history.reverted.push(
+    await applyTransition(step, 'sent', 'revertToDraft'),
+  );
 
 const acceptQuote = async step =>
-  step.history.accepted.push(await applyTransition(step, 'markAccepted'));
+  step.history.accepted.push(
+    await applyTransition(step, 'sent', 'markAccepted'),
+  );
 
 const undoAcceptance = async step =>
-  step.history.undone.push(await applyTransition(step, 'undoAcceptance'));
+  step.history.undone.push(
+    await applyTransition(step, 'accepted', 'undoAcceptance'),
+  );
 
 const createCustomer = ({ services, marker }) =>
   services.customerService.saveCustomer({ name: marker });
 
+const logRecordEdit = ({ history, marker }, { id }) =>
+  history.lastMarkersByRecordId.set(id, marker);
+
 const editCustomer = async step =>
-  step.history.savedRecords.push(
+  logRecordEdit(
+    step,
     await step.services.customerService.saveCustomer({
       id: await pickCustomerId(step),
       notes: step.marker,
@@ -155,27 +175,30 @@ const editCustomer = async step =>
   );
 
 const deleteCustomer = async step => {
+  const { customerService } = step.services;
   const id = await pickCustomerId(step);
-  await step.services.customerService.deleteCustomer(id);
+  const [customer] = await Promise.all([
+    customerService.getCustomer(id),
+    customerService.deleteCustomer(id),
+  ]);
+  step.history.deletedMarkers.push(customer.notes);
 };
 
-const editShop = async ({ services, history, marker }) =>
-  history.savedRecords.push(
-    await services.shopService.saveShop({ terms: marker }),
+const editShop = async (step, fields) =>
+  logRecordEdit(
+    step,
+    await step.services.shopService.saveShop({ ...fields, terms: step.marker }),
   );
 
 const replaceLogo = async step =>
-  step.history.savedRecords.push(
-    await step.services.shopService.saveShop({
-      logo: await writePhotoFile(step),
-    }),
-  );
+  editShop(step, { logo: await writePhotoFile(step) });
 
 const saveRates = ({ services, choice }) =>
   services.rateService.saveRates({ ...STARTER_RATES, marginPct: choice % 100 });
 
 const savePriceListItem = async step =>
-  step.history.savedRecords.push(
+  logRecordEdit(
+    step,
     await step.services.priceListService.saveItem({
       id: (await pickPriceListItem(step))?.id,
       description: step.marker,
@@ -186,7 +209,10 @@ const savePriceListItem = async step =>
 const deletePriceListItem = async step => {
   const item = await pickPriceListItem(step);
   if (item) {
-    await step.services.priceListService.deleteItem(item.id);
+    const { description } = await step.services.priceListService.deleteItem(
+      item.id,
+    );
+    step.history.deletedMarkers.push(description);
   }
 };
 
@@ -198,26 +224,27 @@ const saveColor = ({ services, choice }) =>
 
 /** `[weight, action]` pairs. */
 export const USER_ACTIONS = [
-  [4, createQuote],
-  [3, editNote],
-  [3, addLine],
+  [2, createQuote],
+  [1, editNote],
+  [2, addLine],
   [1, removeSecondLine],
   [4, attachPhoto],
   [2, removeFirstPhoto],
   [1, duplicateQuote],
-  [3, deleteQuote],
-  [3, shareQuote],
-  [4, sendQuote],
-  [4, revertQuote],
+  [2, deleteQuote],
+  [4, shareQuote],
+  [2, sendQuote],
+  [2, editAndSendQuote],
+  [3, revertQuote],
   [2, acceptQuote],
-  [2, undoAcceptance],
+  [1, undoAcceptance],
   [1, createCustomer],
   [1, editCustomer],
   [2, deleteCustomer],
   [1, editShop],
   [1, replaceLogo],
   [1, saveRates],
-  [1, savePriceListItem],
+  [2, savePriceListItem],
   [1, deletePriceListItem],
   [1, saveColor],
 ];
