@@ -66,6 +66,19 @@ describe('a fixed-price line', () => {
     expect(await findButton(/^Rail, 24\.5 ft/)).toBeOnTheScreen();
   });
 
+  it('keeps a quantity that had the focus when the switch to pieces is discarded', async () => {
+    const { user } = await renderNewFixedLine({ ...RAILING, qty: '2' });
+    await user.type(screen.getByLabelText('Quantity'), '4.5', {
+      skipBlur: true,
+    });
+    await press(user, 'Piece', 'radio');
+
+    await press(user, 'Done');
+    await closeSheetWith(user, 'Discard');
+
+    expect(await findButton(/^Rail, 24\.5 ft/)).toBeOnTheScreen();
+  });
+
   it('shows the parsed price once the field loses the focus', async () => {
     await renderNewFixedLine({ price: '$1,200' });
 

@@ -83,6 +83,16 @@ describe('the size', () => {
     expect(lengthField).toHaveDisplayValue('12 1/2');
   });
 
+  it('shows no error halfway through a fraction', async () => {
+    const { user } = await renderNewPart({});
+
+    await user.type(await screen.findByLabelText('Length'), '12 1/', {
+      skipBlur: true,
+    });
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('is shown in inches once the field loses the focus', async () => {
     await renderNewPart({ length: '10\'6"' });
 
@@ -122,6 +132,15 @@ describe('invalid text', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(await findLineTotal('—')).toBeOnTheScreen();
+  });
+
+  it('is questioned on Done before its error shows', async () => {
+    const { user } = await renderStoredPart();
+    await user.type(screen.getByLabelText('Quantity'), 'x', { skipBlur: true });
+
+    await press(user, 'Done');
+
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
 
   it('does not store its valid prefix', async () => {

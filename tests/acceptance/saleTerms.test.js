@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFixedLine } from '../../dev/seed/lineItemBuilders';
 import {
@@ -10,7 +10,12 @@ import {
   setAdjustment,
   setDeposit,
 } from '../support/editorDriver';
-import { findButton, findTotal, renderDraft } from '../support/renderEditor';
+import {
+  findButton,
+  findTotal,
+  readQuotes,
+  renderDraft,
+} from '../support/renderEditor';
 
 const NEGATIVE_TOTAL_MESSAGE = 'The discount is more than the subtotal.';
 
@@ -84,6 +89,33 @@ describe('the adjustment', () => {
     await closeSheetWith(user, 'Discard');
 
     expect(await findTotal('$97.20')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Discount', { adjustmentPct: 200 }],
+    ['Percentage', { adjustmentCents: 200000 }],
+  ])(
+    'stays a surcharge when an out-of-range switch to %s is discarded',
+    async (choice, adjustment) => {
+      const app = await renderTaxedDraft(adjustment);
+      await press(app.user, /^Surcharge/);
+      await press(app.user, choice, 'radio');
+
+      await press(app.user, 'Done');
+      await closeSheetWith(app.user, 'Discard');
+
+      expect(await readQuotes(app)).toMatchObject([adjustment]);
+    },
+  );
+
+  it('keeps the other digits when its first digit is deleted', async () => {
+    const { user } = await renderTaxedDraft({ adjustmentCents: -3000 });
+    await press(user, /^Discount/);
+
+    fireEvent.changeText(await screen.findByLabelText('Amount'), '0.00');
+    await screen.findByText('Quote total $108.00');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('0.00');
   });
 
   it('can be removed', async () => {

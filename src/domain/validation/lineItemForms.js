@@ -18,8 +18,6 @@ const descriptionField = createTextField({ optional: true });
 
 export const WHEEL_FORM = {
   schema: Joi.object({ description: descriptionField }),
-  formatters: {},
-  clearedValues: {},
 };
 
 // The fields of the other size mode keep their text, but have no value and no error.
@@ -67,12 +65,5 @@ export const createFixedLineForm = ({ locale, currency }) => ({
     qty: value => formatDecimal(value, locale),
   },
   clearedValues: { unitPriceCents: null },
+  linkedNames: ['unit', 'qty'],
 });
-
-/** A fractional quantity keeps the line's unit, because pieces are whole numbers. */
-export const applyFixedLineValues = (lineItem, values) => {
-  const isUnitValid = values.unit !== 'each' || Number.isInteger(values.qty);
-  return isUnitValid
-    ? { ...lineItem, ...values }
-    : { ...lineItem, ...values, unit: lineItem.unit, qty: lineItem.qty };
-};

@@ -16,13 +16,19 @@ import {
 
 // An adjustment or a deposit is entered in `amountCents` or in `percent`, as `mode` selects.
 
+const treatZeroAsBlank = field => field.custom(value => value || null);
+
 const createPercentUpTo = (max, locale) =>
-  createPercentField({ locale, optional: true, range: { min: 0, max } });
+  treatZeroAsBlank(
+    createPercentField({ locale, optional: true, range: { min: 0, max } }),
+  );
 
 const createAmountOrPercentForm = ({ locale, currency }, fields) => ({
   schema: Joi.object({
     mode: Joi.valid('amount', 'percent'),
-    amountCents: createAmountField({ locale, currency, optional: true }),
+    amountCents: treatZeroAsBlank(
+      createAmountField({ locale, currency, optional: true }),
+    ),
     ...fields,
   }),
   formatters: {
@@ -30,12 +36,12 @@ const createAmountOrPercentForm = ({ locale, currency }, fields) => ({
     percent: value => formatDecimal(value, locale),
   },
   clearedValues: { amountCents: null, percent: null },
+  linkedNames: ['direction', 'mode', 'amountCents', 'percent'],
 });
 
-/** Zero counts as not entered. */
 const selectModeValue = ({ mode, amountCents, percent }) => ({
-  amountCents: (mode === 'amount' && amountCents) || null,
-  percent: (mode === 'percent' && percent) || null,
+  amountCents: mode === 'amount' ? amountCents : null,
+  percent: mode === 'percent' ? percent : null,
 });
 
 export const createAdjustmentForm = options =>
@@ -94,6 +100,4 @@ export const NOTE_FORM = {
   schema: Joi.object({
     note: createTextField({ optional: true, maxLength: MAX_NOTES_LENGTH }),
   }),
-  formatters: {},
-  clearedValues: {},
 };

@@ -7,10 +7,7 @@ import FormTextField from '../../../../common/FormTextField';
 import ListCard from '../../../../common/ListCard';
 import SegmentedControl from '../../../../common/SegmentedControl';
 import { FIXED_LINE_UNITS } from '../../../../domain/lineItems';
-import {
-  applyFixedLineValues,
-  createFixedLineForm,
-} from '../../../../domain/validation/lineItemForms';
+import { createFixedLineForm } from '../../../../domain/validation/lineItemForms';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import LineItemGate from '../line/LineItemGate';
 import LineItemLayout from '../line/LineItemLayout';
@@ -22,7 +19,7 @@ import SaveToPriceListRow from './SaveToPriceListRow';
 const FixedLineEditor = ({ line }) => {
   const { t } = useTranslation('editor');
   const { locale, getCurrencySymbol } = useFormatters();
-  const { lineItem, updateLineItem } = line;
+  const { lineItem, setFields } = line;
   const { description, unit, unitPriceCents, qty } = lineItem;
   const { currency } = line.draft.quote;
   const form = useAutosaveForm({
@@ -31,8 +28,7 @@ const FixedLineEditor = ({ line }) => {
       [locale, currency],
     ),
     storedValues: { description, unit, unitPriceCents, qty },
-    onSave: values =>
-      updateLineItem(current => applyFixedLineValues(current, values)),
+    onSave: setFields,
   });
   const selectedUnit = useWatch({ control: form.control, name: 'unit' });
 

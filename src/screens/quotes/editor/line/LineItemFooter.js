@@ -50,14 +50,14 @@ const PriceCaption = ({ lineItem, price, currency, onOpenBreakdown }) => {
   );
 };
 
-const LineItemFooter = ({ line, hasInvalidText, onDone }) => {
+const LineItemFooter = ({ line, hasFieldError, onDone }) => {
   const { t } = useTranslation('editor');
   const { formatAmount } = useFormatters();
   const sheet = useActiveSheet();
   const { lineItem, draft } = line;
   const { currency } = draft.quote;
   const price = priceLineItem(lineItem, draft.rateSet, currency);
-  const hasPrice = isLineItemPriced(lineItem) && !hasInvalidText;
+  const hasPrice = isLineItemPriced(lineItem) && !hasFieldError;
 
   const caption = hasPrice ? (
     <PriceCaption
@@ -69,9 +69,9 @@ const LineItemFooter = ({ line, hasInvalidText, onDone }) => {
   ) : (
     <AppText
       variant="secondary"
-      color={hasInvalidText ? colors.danger : colors.textSecondary}
+      color={hasFieldError ? colors.danger : colors.textSecondary}
     >
-      {t(hasInvalidText ? 'check_fields' : `unpriced_${lineItem.kind}`)}
+      {t(hasFieldError ? 'check_fields' : `unpriced_${lineItem.kind}`)}
     </AppText>
   );
 

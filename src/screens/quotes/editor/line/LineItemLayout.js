@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import FormScreen from '../../../../common/FormScreen';
 import ScreenHeader from '../../../../common/ScreenHeader';
-import SaveErrorNotice from '../shared/SaveErrorNotice';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import SaveErrorNotice from '../shared/SaveErrorNotice';
 import LineItemFooter from './LineItemFooter';
 
 /** The frame of a line editor. It asks before the screen closes while `form` holds invalid text. */
@@ -41,7 +41,7 @@ const LineItemLayout = ({
       footer={
         <LineItemFooter
           line={line}
-          hasInvalidText={form.hasInvalidText}
+          hasFieldError={form.hasVisibleError}
           onDone={handleDone}
         />
       }

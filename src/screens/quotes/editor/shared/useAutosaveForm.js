@@ -1,6 +1,6 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { useEffect, useRef } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../../../../context/DialogProvider';
@@ -9,6 +9,9 @@ import {
   formatFormValues,
   parseFormInputs,
 } from '../../../../domain/validation/autosaveForm';
+
+// Valid text such as `12 1/2` is invalid halfway through, so an error waits for a pause or a blur.
+const ERROR_DELAY_MS = 900;
 
 /**
  * A form that calls `onSave(values)` at every change. `definition` is an AutosaveForm.
@@ -26,13 +29,14 @@ export const useAutosaveForm = ({
   const { control, formState, getValues, setFocus, setValue, trigger } =
     useForm({
       mode: 'onChange',
+      delayError: ERROR_DELAY_MS,
       defaultValues: formatFormValues(definition, initialValues),
       resolver: joiResolver(definition.schema),
     });
-  // The valid values as of the last blur, which replace invalid text.
+  // The valid values as of the last blur or `setInputs`, which replace invalid text.
   const committedValuesRef = useRef(initialValues);
   const previousStoredValuesRef = useRef(storedValues);
-  const [invalidName] = Object.keys(formState.errors);
+  const { firstError } = parseFormInputs(definition, useWatch({ control }));
 
   const parseInputs = () => parseFormInputs(definition, getValues());
 
@@ -82,6 +86,8 @@ export const useAutosaveForm = ({
 
   /** Sets and saves `inputs` for a control that is not a text field. */
   const setInputs = inputs => {
+    // Pressing such a control does not blur the focused field.
+    commitInputs();
     Object.entries(inputs).forEach(([name, input]) => setValue(name, input));
     Object.keys(inputs).forEach(name => setValue(name, formatInput(name)));
     commitInputs();
@@ -91,14 +97,12 @@ export const useAutosaveForm = ({
 
   /** Resolves true when every field is valid or the user discards the invalid text. */
   const confirmLeave = async () => {
-    if (!invalidName) {
+    if (!firstError) {
       return true;
     }
     const isDiscarded = await dialog.confirm({
       title: t('invalid_text_title'),
-      message: t('invalid_text_message', {
-        reason: formState.errors[invalidName].message,
-      }),
+      message: t('invalid_text_message', { reason: firstError.message }),
       confirmLabel: t('common:unsaved_discard'),
       cancelLabel: t('common:unsaved_keep'),
       icon: 'pencil-off-outline',
@@ -107,14 +111,15 @@ export const useAutosaveForm = ({
     if (isDiscarded) {
       saveInputs(committedValuesRef.current);
     } else {
-      setFocus(invalidName);
+      setFocus(firstError.name);
     }
     return isDiscarded;
   };
 
   return {
     control,
-    hasInvalidText: Boolean(invalidName),
+    hasInvalidText: firstError !== null,
+    hasVisibleError: Object.keys(formState.errors).length > 0,
     getInput: getValues,
     getFieldProps,
     setFocus,
