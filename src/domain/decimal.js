@@ -1,8 +1,10 @@
 import { Fraction } from 'fraction.js';
 
-// Code points of zero in the Arabic, Persian, Devanagari, Bengali and full-width digit sets.
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
-const SEPARATOR_EQUIVALENTS = { '٫': '.', '٬': ' ', '．': '.', '，': ',' };
+// Code points of zero in the Arabic, Persian, Devanagari and Bengali digit sets.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+const SEPARATOR_EQUIVALENTS = { '٫': '.', '٬': ' ' };
+// Japanese and Chinese keyboards type these forms of the ASCII characters.
+const FULL_WIDTH_PATTERN = /[！-～]/g;
 const NUMBER_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of three, or the Indian form 1,20,000, then an optional decimal part.
 const GROUPED_NUMBER_PATTERN =
@@ -35,6 +37,7 @@ export const normalizeNumberText = text =>
   text
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
     .replace(/[^ -~]/g, convertToAscii);
 
 const splitDigits = (text, groupSeparator) => {
@@ -81,7 +84,7 @@ export const readDecimal = (
 };
 
 export const readPercent = (text, locale) =>
-  readDecimal(text.trim().replace(/^%|%$/, ''), locale, {
+  readDecimal(normalizeNumberText(text).replace(/^%|%$/, ''), locale, {
     maxDecimals: 3,
     preferDecimal: true,
   });

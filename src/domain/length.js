@@ -32,9 +32,9 @@ const parseMagnitude = (text, locale) => {
   const match = COMMON_FRACTION_PATTERN.exec(text);
   if (match) {
     const [, whole = '0', numerator, denominator] = match;
-    return new Fraction(BigInt(numerator), BigInt(denominator)).add(
-      BigInt(whole),
-    );
+    const fraction = new Fraction(BigInt(numerator), BigInt(denominator));
+    // An improper fraction is a typing error: "121/2" stands for 12 1/2, not for 60.5.
+    return fraction.lt(1) ? fraction.add(BigInt(whole)) : null;
   }
   const { value } = readDecimal(text, locale, {
     maxDecimals: IMPERIAL_DECIMAL_COUNT,

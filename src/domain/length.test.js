@@ -20,6 +20,8 @@ it.each([
   ['100mm', 3.937],
   ['2,54 cm', 1],
   ['1.5 m', 59.0551],
+  ['２５４ｍｍ', 10],
+  ['１２　１／２', 12.5],
 ])('reads %p as %p inches', (text, expectedInches) => {
   expect(parseLengthInches(text, 'en-US')).toBe(expectedInches);
 });
@@ -34,6 +36,8 @@ it.each([
   '12abc',
   '12 x 4',
   '1/0',
+  '121/2',
+  '12/8',
   '-3',
   "3'4'",
   '12-14',

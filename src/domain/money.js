@@ -1,11 +1,16 @@
 import { CURRENCIES, getDecimalCount } from './currencies';
-import { formatDecimal, readDecimal, roundHalfUp } from './decimal';
+import {
+  formatDecimal,
+  normalizeNumberText,
+  readDecimal,
+  roundHalfUp,
+} from './decimal';
 import { MAX_AMOUNT_CENTS } from './limits';
 
 const CURRENCY_MARKS = [
   '[a-z]{0,3}[$€£¥￥₹₩₽₺₪₫₱฿₴₦]',
   ...CURRENCIES.map(({ code }) => code),
-  'kr\\.?|rs\\.?|zł|kč|lei',
+  'kr\\.?|rs\\.?|zł|kč|lei|円|元|원',
 ].join('|');
 const CURRENCY_MARK_PATTERN = new RegExp(
   `^(?:${CURRENCY_MARKS})|(?:${CURRENCY_MARKS})$`,
@@ -34,7 +39,10 @@ export const roundAmountCents = (exactCents, currency) =>
 
 /** Returns `{value}` in cents, or `{error}` with a `readDecimal` code or 'amount_too_large'. */
 export const readAmountCents = (text, locale) => {
-  const numberText = text.trim().replace(CURRENCY_MARK_PATTERN, '');
+  const numberText = normalizeNumberText(text).replace(
+    CURRENCY_MARK_PATTERN,
+    '',
+  );
   const { value, error } = readDecimal(numberText, locale, { maxDecimals: 2 });
   if (error) {
     return { error };

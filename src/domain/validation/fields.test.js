@@ -38,6 +38,7 @@ it.each([
   ['optionalAmount', ' ', null],
   ['margin', '8,875', 8.875],
   ['margin', '8.875%', 8.875],
+  ['margin', '１０％', 10],
   ['quantity', '1,200', 1200],
   ['area', '2,5', 2.5],
   ['area', '1,200 sq ft', 1200],
