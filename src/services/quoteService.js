@@ -1,6 +1,7 @@
 import { dequal as isDeepEqual } from 'dequal';
 import { v4 as createUuid } from 'uuid';
 
+import { findCustomer } from '../database/repositories/customerRepository';
 import { listQuotePage } from '../database/repositories/quoteListRepository';
 import {
   findQuote,
@@ -70,9 +71,11 @@ export const createQuoteService = ({ database, adapters }) => {
     database.write(async sql => {
       const original = await priceQuote(sql, await requireQuote(sql, id));
       const draft = await buildUnsavedDraft(sql, createUuid());
+      const customer = await findCustomer(sql, original.quote.customerId);
       const { quote, totals } = await writeQuote(sql, {
         ...draft,
         ...getQuoteContent(original.quote),
+        taxExempt: original.quote.taxExempt || Boolean(customer?.taxExempt),
         rateSetId: draft.rateSetId,
         taxRatePct: draft.taxRatePct,
         currency: draft.currency,

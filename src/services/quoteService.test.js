@@ -102,6 +102,18 @@ describe('drafts', () => {
       isTotalChanged: true,
     });
   });
+
+  it('exempts a duplicate whose customer has become tax-exempt', async () => {
+    const { id, customerId } = await seedQuote(services, { status: 'sent' });
+    await services.customerService.saveCustomer({
+      id: customerId,
+      taxExempt: true,
+    });
+
+    const { quote } = await services.quoteService.duplicateQuote(id);
+
+    expect(quote.taxExempt).toBe(true);
+  });
 });
 
 describe('listQuotes', () => {
