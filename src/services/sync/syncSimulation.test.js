@@ -2,7 +2,7 @@ import { SYNC_INVARIANTS } from '../../../tests/support/syncSimulation/invariant
 import { runSyncSimulation } from '../../../tests/support/syncSimulation/runSyncSimulation';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
-const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 12);
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 36);
 const SEEDS = Array.from(
   { length: SEED_COUNT },
   (_, index) => FIRST_SEED + index,

@@ -15,9 +15,9 @@ import {
 import { SYSTEM_ACTIONS } from './systemActions';
 import { USER_ACTIONS } from './userActions';
 
-const STEP_COUNT = 150;
-const SERVER_BACKUP_STEP_INDEX = 50;
-const SERVER_RESTORE_STEP_INDEX = 100;
+const STEP_COUNT = 50;
+const SERVER_BACKUP_STEP_INDEX = 15;
+const SERVER_RESTORE_STEP_INDEX = 35;
 const SYNC_ROUND_COUNT = 3;
 const HOUR_MS = 60 * 60 * 1000;
 const ACTIONS = [...USER_ACTIONS, ...SYSTEM_ACTIONS].flatMap(
@@ -37,15 +37,27 @@ const generateSteps = (seed, devices) =>
 const advanceClocks = (devices, durationMs) =>
   devices.forEach(({ adapters }) => adapters.clock.advance(durationMs));
 
-// The accepted quote and its customer cannot be deleted, so every action finds one of each.
+// The accepted quote's customer cannot be deleted, so a new quote always finds one.
+const seedRecords = async services => {
+  const { customerId } = await seedQuote(services, { status: 'accepted' });
+  await seedQuote(services, { customerId, status: 'sent', note: '[sent]' });
+  await seedQuote(services, { customerId, note: '[draft]' });
+  await services.customerService.saveCustomer({ name: 'Apex' });
+  await services.priceListService.saveItem({
+    description: 'Masking',
+    unitPriceCents: 500,
+  });
+};
+
 const openDevices = async deviceCount => {
   const first = await createTestAccount();
-  await seedQuote(first.services, { status: 'accepted' });
+  await seedRecords(first.services);
   await syncDevices(first);
   const devices = [first];
   while (devices.length < deviceCount) {
     devices.push(await openSecondDevice(first));
   }
+  devices[1].adapters.network.setOnline(false);
   advanceClocks(devices, HOUR_MS);
   return devices;
 };

@@ -121,9 +121,11 @@ const deleteQuote = async step => {
   step.history.removedPhotos.push(...quote.photos);
 };
 
-const shareQuote = async step => {
+const shareQuote = async (step, status = 'draft') => {
   const { photoService, quoteService, quoteStatusService } = step.services;
-  const details = await quoteService.getQuoteDetails(await pickQuoteId(step));
+  const details = await quoteService.getQuoteDetails(
+    await pickQuoteId(step, status),
+  );
   if (details) {
     const { quote, snapshot } = details;
     await Promise.all(
@@ -132,6 +134,8 @@ const shareQuote = async step => {
     step.history.shared.push(await quoteStatusService.recordShare(details));
   }
 };
+
+const shareSentQuote = step => shareQuote(step, 'sent');
 
 const applyTransition = async (step, status, transition) =>
   step.services.quoteStatusService[transition](await pickQuoteId(step, status));
@@ -224,7 +228,7 @@ const saveColor = ({ services, choice }) =>
 
 /** `[weight, action]` pairs. */
 export const USER_ACTIONS = [
-  [2, createQuote],
+  [3, createQuote],
   [1, editNote],
   [2, addLine],
   [1, removeSecondLine],
@@ -232,7 +236,8 @@ export const USER_ACTIONS = [
   [2, removeFirstPhoto],
   [1, duplicateQuote],
   [2, deleteQuote],
-  [4, shareQuote],
+  [3, shareQuote],
+  [2, shareSentQuote],
   [2, sendQuote],
   [2, editAndSendQuote],
   [3, revertQuote],
