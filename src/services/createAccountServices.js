@@ -4,7 +4,7 @@ import { createColorService } from './colorService';
 import { createCustomerService } from './customerService';
 import { createDashboardService } from './dashboardService';
 import { createDraftService } from './draftService';
-import { createPhotoService } from './photoService';
+import { createPhotoService, SWEEP_DELAY_MS } from './photoService';
 import { createPhotoUploadQueue } from './photoUploadQueue';
 import { createPriceListService } from './priceListService';
 import { createQuoteService } from './quoteService';
@@ -30,9 +30,10 @@ export const createAccountServices = async ({ adapters, api, account }) => {
 
   syncService.start();
   photoUploadQueue.start();
-  photoService.removeOrphanFiles();
+  const sweepTimer = setTimeout(photoService.removeOrphanFiles, SWEEP_DELAY_MS);
 
   const close = async () => {
+    clearTimeout(sweepTimer);
     syncService.stop();
     photoUploadQueue.stop();
     await draftService.flushDrafts();

@@ -14,7 +14,8 @@ const PHOTO_ENCODING = { maxSide: 2048, format: 'jpg', quality: 82 };
 // PNG keeps a logo's transparency.
 const LOGO_ENCODING = { maxSide: 800, format: 'png', quality: 100 };
 
-// The sweep runs at start-up, and the first screen's reads take turns with its batches.
+// The sweep lists every photo file, so it starts after the first screen and reads in batches.
+export const SWEEP_DELAY_MS = 10000;
 const SWEEP_BATCH_SIZE = 500;
 
 export const DOWNLOAD_WAIT_TIMEOUT_MS = 15000;

@@ -2,7 +2,7 @@ import { createTestAccount } from '../../tests/support/createTestAccount';
 import { seedPhotoQuote } from '../../tests/support/seedPhotoQuote';
 import { writeTestImage } from '../../tests/support/testImages';
 import { getPhotoDirectoryUri } from './accountStorage';
-import { DOWNLOAD_WAIT_TIMEOUT_MS } from './photoService';
+import { DOWNLOAD_WAIT_TIMEOUT_MS, SWEEP_DELAY_MS } from './photoService';
 
 const DOWNLOAD = 'GET /photos/{id}';
 
@@ -139,13 +139,13 @@ describe('orphan files', () => {
   const importUnsavedPhoto = async () =>
     services.photoService.importPhoto(await writeTestImage(adapters.files));
 
-  it('are removed when the account next opens', async () => {
+  it('are removed shortly after the account next opens', async () => {
     const { photos } = await seedPhotoQuote(services, adapters);
     await importUnsavedPhoto();
 
     await services.close();
     await createTestAccount({ adapters });
-    await jest.advanceTimersByTimeAsync(0);
+    await jest.advanceTimersByTimeAsync(SWEEP_DELAY_MS);
 
     expect(await listFileNames()).toEqual([photos[0].fileName]);
   });
