@@ -206,7 +206,7 @@ export default [
     base_content_id TEXT,
     change_history TEXT NOT NULL DEFAULT '[]',
     PRIMARY KEY (kind, id)
-  ) WITHOUT ROWID`,
+  )`,
   'CREATE INDEX sync_states_pending ON sync_states (kind, id) WHERE change_id IS NOT NULL',
 
   // Downloaded records wait here for the records that they refer to, or for a newer app.
