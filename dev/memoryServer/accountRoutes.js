@@ -1,13 +1,19 @@
 import { HttpError, validateFields } from './HttpError';
 
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+const EMAIL_PATTERN = /^\s*[^\s@.]+(\.[^\s@.]+)*@[^\s@.]+(\.[^\s@.]+)+\s*$/;
 const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 1024;
+
+const hasValidLength = (password, minLength) => {
+  const { length } = [...password];
+  return length >= minLength && length <= MAX_PASSWORD_LENGTH;
+};
 
 export const createAccountRoutes = (accountStore, resetEmails) => ({
   'POST /auth/register': ({ body: { email, password } }) => {
     validateFields({
       email: EMAIL_PATTERN.test(email),
-      password: [...password].length >= MIN_PASSWORD_LENGTH,
+      password: hasValidLength(password, MIN_PASSWORD_LENGTH),
     });
     if (accountStore.findAccount(email)) {
       throw new HttpError(409, 'email_taken');
@@ -17,9 +23,12 @@ export const createAccountRoutes = (accountStore, resetEmails) => ({
   },
 
   'POST /auth/login': ({ body: { email, password } }) => {
-    validateFields({ email: EMAIL_PATTERN.test(email) });
+    validateFields({
+      email: EMAIL_PATTERN.test(email),
+      password: hasValidLength(password, 1),
+    });
     const account = accountStore.findAccount(email);
-    if (!account || account.password !== password) {
+    if (account?.password.normalize() !== password.normalize()) {
       throw new HttpError(401, 'invalid_credentials');
     }
     return { status: 200, body: accountStore.startSession(account) };

@@ -87,6 +87,11 @@ export const createConnection = ({ accountStore, handleRequest }) => {
       addFault('fail', options, { response });
     },
 
+    /** Responds with an empty 200 without running the route, as a misconfigured proxy does. */
+    interceptRequests: (options = {}) => {
+      addFault('fail', options, { response: { status: 200 } });
+    },
+
     /** Runs the route, then reports a network error. */
     dropResponses: (options = {}) => {
       addFault('drop', options);

@@ -37,7 +37,10 @@ export const createHttpAdapter = sendRequest => async config => {
   }
   const response = {
     status: result.status,
-    headers: result.headers ?? {},
+    headers: {
+      ...(result.body && { 'content-type': 'application/json' }),
+      ...result.headers,
+    },
     data: serializeBody(result, config.responseType),
     config,
   };

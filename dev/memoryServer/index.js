@@ -10,6 +10,7 @@ export const createMemoryServer = ({ state = createEmptyState() } = {}) => {
   const accountStore = createAccountStore(state);
   const resetEmails = [];
   const handlersByRoute = {
+    'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
     ...createAccountRoutes(accountStore, resetEmails),
     ...createPhotoRoutes(accountStore),
     ...createSyncRoutes(accountStore),

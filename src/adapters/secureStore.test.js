@@ -80,3 +80,54 @@ describe('secureStore', () => {
     });
   });
 });
+
+describe('secureStore on a keychain that deletes an entry before inserting it', () => {
+  const passwordsByService = new Map();
+  let remainingInsertCount;
+
+  beforeEach(async () => {
+    passwordsByService.clear();
+    remainingInsertCount = Infinity;
+    keychain.getGenericPasswordForOptions.mockImplementation(
+      async ({ service }) =>
+        passwordsByService.has(service) && {
+          password: passwordsByService.get(service),
+        },
+    );
+    keychain.setGenericPasswordForOptions.mockImplementation(
+      async ({ service }, userName, password) => {
+        passwordsByService.delete(service);
+        if (remainingInsertCount === 0) {
+          throw new Error('The process was killed');
+        }
+        remainingInsertCount -= 1;
+        passwordsByService.set(service, password);
+        return { service };
+      },
+    );
+    keychain.resetGenericPasswordForOptions.mockImplementation(
+      async ({ service }) => passwordsByService.delete(service),
+    );
+    await secureStore.write('old tokens');
+  });
+
+  it.each([
+    [0, 'old tokens'],
+    [1, 'new tokens'],
+  ])(
+    'keeps a value when a write stops after %i inserts',
+    async (insertCount, expectedText) => {
+      remainingInsertCount = insertCount;
+
+      await secureStore.write('new tokens').catch(() => {});
+
+      expect(await secureStore.read()).toBe(expectedText);
+    },
+  );
+
+  it('leaves no entry after clear', async () => {
+    await secureStore.clear();
+
+    expect(passwordsByService.size).toBe(0);
+  });
+});

@@ -13,7 +13,7 @@ const getMessageKey = (code, status) =>
     ? 'account:error_rate_limited'
     : MESSAGE_KEYS_BY_CODE[code] ?? 'account:error_server';
 
-/** A failed request. `status` is null when no response arrived. */
+/** A failed request. `status` is null when no response arrived from the API. */
 export class ApiError extends UserError {
   constructor({
     code,

@@ -37,8 +37,13 @@ export const createCredentials = ({
   const rotateTokens = async () => {
     const { accessToken, refreshToken } = await requestTokens();
     assertActive();
-    tokens = { accessToken, refreshToken };
-    await onTokensRefreshed(tokens);
+    try {
+      await onTokensRefreshed({ accessToken, refreshToken });
+      tokens = { accessToken, refreshToken };
+    } catch {
+      // Using the new refresh token would invalidate the stored one, which the next start needs.
+      tokens = { ...tokens, accessToken };
+    }
   };
 
   return {

@@ -4,6 +4,8 @@ import { ApiError, isAccountDeletedError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15000;
 
+const API_MEDIA_TYPE_PATTERN = /^(application\/json|image\/)/;
+
 /**
  * @typedef {object} Credentials
  * @property {() => boolean} isActive
@@ -55,6 +57,15 @@ const convertError = error => {
   });
 };
 
+// A proxy's default page must not count as a stored photo, new tokens or a deleted account.
+const rejectProxyResponse = response => {
+  const { status, headers } = response;
+  if (status === 200 && !API_MEDIA_TYPE_PATTERN.test(headers['content-type'])) {
+    throw new ApiError({ code: 'network' });
+  }
+  return response;
+};
+
 const createAxiosInstance = ({ config, transport }) =>
   axios.create({
     baseURL: config.apiUrl,
@@ -65,7 +76,7 @@ const createAxiosInstance = ({ config, transport }) =>
 /** Creates a client for the routes that take no access token. It rejects with `ApiError`. */
 export const createPublicClient = adapters => {
   const client = createAxiosInstance(adapters);
-  client.interceptors.response.use(null, error => {
+  client.interceptors.response.use(rejectProxyResponse, error => {
     throw convertError(error);
   });
   return client;
@@ -87,7 +98,7 @@ export const createAuthenticatedClient = (adapters, credentials) => {
     return { ...request, accessToken };
   });
 
-  client.interceptors.response.use(null, async error => {
+  client.interceptors.response.use(rejectProxyResponse, async error => {
     const request = error.config;
     if (error.response?.status === 401 && !request.isRetry) {
       await credentials.refreshTokens(request.accessToken);

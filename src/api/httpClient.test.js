@@ -17,6 +17,7 @@ const setUp = async () => {
   return {
     server,
     connection,
+    device,
     session,
     pullRecords: () => session.api.sync.pullRecords({ cursor: 0, limit: 1 }),
     countRequests: route =>
@@ -63,6 +64,15 @@ describe('errors', () => {
     connection.setOffline(true);
 
     await expect(pullRecords()).rejects.toMatchObject({ code: 'network' });
+  });
+
+  it('reports a network error for a 200 that is not from the API', async () => {
+    const { connection, session } = await setUp();
+    connection.interceptRequests();
+
+    await expect(session.api.account.deleteAccount()).rejects.toMatchObject({
+      code: 'network',
+    });
   });
 
   it('reads Retry-After from a 429', async () => {
@@ -138,6 +148,31 @@ describe('token refresh', () => {
     await expect(pullRecords()).rejects.toMatchObject({ code: 'network' });
 
     await expect(pullRecords()).resolves.toMatchObject({ records: [] });
+  });
+
+  it('keeps its tokens when a proxy answers the refresh with 200', async () => {
+    const { server, connection, pullRecords } = await setUp();
+    server.expireAccessTokens();
+    connection.interceptRequests({ route: REFRESH, count: 1 });
+    await pullRecords().catch(() => {});
+
+    await expect(pullRecords()).resolves.toMatchObject({ records: [] });
+  });
+
+  it('keeps the stored refresh token valid while new ones cannot be stored', async () => {
+    const { server, device, session, pullRecords } = await setUp();
+    session.onTokensRefreshed.mockRejectedValue(new Error('E_CRYPTO_FAILED'));
+    const forceRefresh = async () => {
+      server.expireAccessTokens();
+      await pullRecords();
+    };
+
+    await forceRefresh();
+    await forceRefresh();
+
+    await expect(
+      device.auth.refreshTokens(session.tokens.refreshToken),
+    ).resolves.toHaveProperty('accessToken');
   });
 
   it('sends nothing after the session has ended', async () => {

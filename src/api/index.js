@@ -1,6 +1,7 @@
 import { createAccountApi } from './accountApi';
 import { createAuthApi } from './authApi';
 import { createEventsApi } from './eventsApi';
+import { createHealthApi } from './healthApi';
 import { createAuthenticatedClient, createPublicClient } from './httpClient';
 import { createPhotosApi } from './photosApi';
 import { createSyncApi } from './syncApi';
@@ -17,6 +18,7 @@ export const createAuthenticatedApi = (adapters, credentials) => {
   const client = createAuthenticatedClient(adapters, credentials);
   return {
     account: createAccountApi(client),
+    health: createHealthApi(client),
     photos: createPhotosApi(client),
     sync: createSyncApi(client),
     events: createEventsApi(adapters, credentials),

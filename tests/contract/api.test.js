@@ -1,4 +1,5 @@
 import { describeAuthContract } from './authContract';
+import { buildLogin } from './builders';
 import { startMemoryServer, startRealServer } from './contractServers';
 import { describeDeletionContract } from './deletionContract';
 import { describeEventsContract } from './eventsContract';
@@ -17,6 +18,12 @@ describe.each([
   });
 
   afterAll(() => server?.stop());
+
+  it('is reported as reachable', async () => {
+    const { api } = await getDevice().register(buildLogin());
+
+    expect(await api.health.isServerReachable()).toBe(true);
+  });
 
   describeAuthContract(getDevice);
   describePhotosContract(getDevice);

@@ -47,6 +47,27 @@ export const describeAuthContract = getDevice => {
       });
     });
 
+    it.each([
+      ['consecutive dots in the email', 'email', 'shop@example..com'],
+      ['a password of 1,025 characters', 'password', 'a'.repeat(1025)],
+    ])('answers 422 for %s', async (description, field, value) => {
+      await expect(
+        getDevice().register(buildLogin({ [field]: value })),
+      ).rejects.toMatchObject({ status: 422, fieldErrors: [{ field }] });
+    });
+
+    it('accepts a password whose accents are encoded differently', async () => {
+      const login = buildLogin({ password: 'crème brûlée'.normalize('NFC') });
+      await getDevice().register(login);
+
+      await expect(
+        getDevice().logIn({
+          ...login,
+          password: login.password.normalize('NFD'),
+        }),
+      ).resolves.toHaveProperty('user.email', login.email);
+    });
+
     it('checks a long non-ASCII password to its last character', async () => {
       const login = buildLogin({ password: `${'🛞'.repeat(40)}a` });
       await getDevice().register(login);
@@ -124,6 +145,17 @@ export const describeAuthContract = getDevice => {
 
       await expect(
         auth.refreshTokens(tokens.refreshToken),
+      ).rejects.toMatchObject({ status: 401 });
+    });
+
+    it('revokes the session when a superseded refresh token is used', async () => {
+      const successor = await auth.refreshTokens(tokens.refreshToken);
+      const newest = await auth.refreshTokens(successor.refreshToken);
+
+      await auth.refreshTokens(tokens.refreshToken).catch(() => {});
+
+      await expect(
+        auth.refreshTokens(newest.refreshToken),
       ).rejects.toMatchObject({ status: 401 });
     });
 

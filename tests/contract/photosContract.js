@@ -63,6 +63,24 @@ export const describePhotosContract = getDevice => {
       ).rejects.toMatchObject({ status: 400, code: 'invalid_image' });
     });
 
+    it.each(['photoId', 'quoteId'])(
+      'answers 422 for an invalid %s',
+      async field => {
+        await expect(
+          photos.uploadPhoto(buildUpload({ [field]: 'not an id' })),
+        ).rejects.toMatchObject({ status: 422, fieldErrors: [{ field }] });
+      },
+    );
+
+    it.each(['downloadPhoto', 'deletePhoto'])(
+      'answers 422 to %s with an invalid id',
+      async method => {
+        await expect(photos[method]('-')).rejects.toMatchObject({
+          status: 422,
+        });
+      },
+    );
+
     it('answers 413 for a file over 10 MB', async () => {
       const bytes = Buffer.concat([JPEG_BYTES], MAX_PHOTO_BYTES + 1);
 
