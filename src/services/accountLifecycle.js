@@ -1,18 +1,14 @@
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { createAccountServices } from './createAccountServices';
 
 /** Keeps at most one account open. Calls run in order, so a database is never opened twice. */
 export const createAccountLifecycle = adapters => {
+  const enqueueTask = createTaskQueue();
   let services = null;
   let unsubscribeFromEvents = null;
-  let lastOperation = Promise.resolve();
-
-  const enqueueOperation = operation => {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  };
 
   const openAccount = ({ account, api }) =>
-    enqueueOperation(async () => {
+    enqueueTask(async () => {
       if (!services) {
         services = await createAccountServices({ adapters, api, account });
         // The socket reports revocation and deletion, so it stays open with backup off too.
@@ -22,7 +18,7 @@ export const createAccountLifecycle = adapters => {
     });
 
   const closeAccount = () =>
-    enqueueOperation(async () => {
+    enqueueTask(async () => {
       if (services) {
         const { close } = services;
         services = null;

@@ -4,6 +4,7 @@ import { createCredentials } from '../api/credentials';
 import { signedIn, signedOut } from '../store/sessionSlice';
 import { createAccountCleanup } from './accountCleanup';
 import { createAccountLifecycle } from './accountLifecycle';
+import { createRegistration } from './registration';
 import { createSessionStorage } from './sessionStorage';
 
 const logFailure = operationName => error =>
@@ -12,6 +13,7 @@ const logFailure = operationName => error =>
 /** Starts and ends sessions. No other module signs the user in or out. */
 export const createSessionService = ({ adapters, store }) => {
   const authApi = createPublicApi(adapters).auth;
+  const registerAccount = createRegistration(authApi);
   const storage = createSessionStorage(adapters);
   const cleanup = createAccountCleanup(adapters);
   const lifecycle = createAccountLifecycle(adapters);
@@ -28,12 +30,13 @@ export const createSessionService = ({ adapters, store }) => {
   };
 
   const removeAccount = async session => {
-    try {
-      await cleanup.markAccountDeleted(session.account.id);
-    } finally {
-      await endSession(session, 'deleted');
-    }
-    await cleanup.removeAccountData(session.account.id);
+    const { id } = session.account;
+    // A full disk prevents the write and must not prevent the removal.
+    await cleanup
+      .markAccountDeleted(id)
+      .catch(logFailure('markAccountDeleted'));
+    await endSession(session, 'deleted');
+    await cleanup.removeAccountData(id);
   };
 
   // The response, the socket and every request in flight can each report the deletion.
@@ -133,7 +136,7 @@ export const createSessionService = ({ adapters, store }) => {
     restoreSession,
     signIn: async login => saveAndStartSession(await authApi.logIn(login)),
     createAccount: async login =>
-      saveAndStartSession(await authApi.register(login)),
+      saveAndStartSession(await registerAccount(login)),
     requestPasswordReset: authApi.requestPasswordReset,
     signOut,
     deleteAccount,

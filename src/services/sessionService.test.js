@@ -143,6 +143,17 @@ describe('sign-out', () => {
     });
   });
 
+  it('outlasts a restart when the keychain entry was not cleared', async () => {
+    jest
+      .spyOn(adapters.secureStore, 'clear')
+      .mockRejectedValueOnce(new Error('E_KEYSTORE_ACCESS_ERROR'));
+    await app.signOut().catch(() => {});
+
+    await restartApp();
+
+    expect(app.getSession().status).toBe('signedOut');
+  });
+
   it('hides the shop from the next account', async () => {
     await app.signOut();
 
@@ -201,6 +212,17 @@ describe('account deletion', () => {
 
     expect(app.getSession().signOutReason).toBe('deleted');
     expect(await adapters.secureStore.read()).toBeNull();
+    expect(await listStoredData(adapters, accountId)).toEqual([]);
+  });
+
+  it('clears the data on a full disk', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest
+      .spyOn(adapters.preferences, 'setItem')
+      .mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await app.deleteAccount();
+
     expect(await listStoredData(adapters, accountId)).toEqual([]);
   });
 
