@@ -33,8 +33,13 @@ export const convertRowKeys = rows => {
   });
 };
 
-export const pickFields = (object, fields) =>
-  Object.fromEntries(fields.map(field => [field, object[field] ?? null]));
+export const pickFields = (object, fields) => {
+  const picked = {};
+  for (const field of fields) {
+    picked[field] = object[field] ?? null;
+  }
+  return picked;
+};
 
 const writeRows = async (sql, table, rows, buildConflictClause) => {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {

@@ -43,13 +43,13 @@ export const getHighestStage = ({ stageCount = 1, sections }) =>
   Math.max(stageCount, ...sections.map(({ stage }) => stage));
 
 /** Distinct color names, the whole-wheel color first. */
-export const listWheelColors = wheel =>
-  [wheel, ...wheel.sections]
+export const listWheelColors = wheel => {
+  const names = [wheel, ...wheel.sections]
     .map(({ color }) => color)
-    .filter(
-      (color, index, colors) =>
-        colors.findIndex(other => isSameColor(other, color)) === index,
-    );
+    .filter(Boolean);
+  const keys = names.map(normalizeSearchText);
+  return names.filter((name, index) => keys.indexOf(keys[index]) === index);
+};
 
 const getDefaultStage = (color, wheel, otherSections) => {
   if (!color) {
