@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.touchTarget },
   side: { minWidth: sizes.touchTarget },
   titles: { flex: 1 },
-  largeTitles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xs },
+  // With flexShrink too, Yoga gives the row's only flexible child no basis, and the row never wraps.
+  largeTitles: { flexGrow: 1, maxWidth: '100%', paddingLeft: spacing.xs },
 });
 
 export default ScreenHeader;

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
-import { useGridColumnCount } from '../hooks/useGridColumnCount';
+import { useGridCellWidth } from '../hooks/useGridCellWidth';
 import { colors, radii, spacing } from '../theme';
 import ColorDot from './ColorDot';
 
 const SwatchGrid = ({ label, swatches, selectedName, onSelect }) => {
-  const width = `${100 / useGridColumnCount()}%`;
+  const width = useGridCellWidth();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>

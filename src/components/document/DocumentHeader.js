@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     backgroundColor: colors.page,
   },
-  customer: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  // With flexShrink too, Yoga gives the row's only flexible child no basis, and the row never wraps.
+  customer: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default DocumentHeader;

@@ -8,7 +8,7 @@ import Row from '../../../../common/Row';
 import SegmentedControl from '../../../../common/SegmentedControl';
 import { WHEEL_DIAMETER_RANGE } from '../../../../domain/limits';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useGridColumnCount } from '../../../../hooks/useGridColumnCount';
+import { useGridCellWidth } from '../../../../hooks/useGridCellWidth';
 import { spacing } from '../../../../theme';
 import { listIntegers } from '../../../../utils/listIntegers';
 
@@ -18,7 +18,7 @@ const HALF_DIAMETERS = WHOLE_DIAMETERS.slice(0, -1).map(inches => inches + 0.5);
 const DiameterSheet = ({ sheet, line: { lineItem, setFields } }) => {
   const { t } = useTranslation('editor');
   const { formatDecimal } = useFormatters();
-  const minWidth = `${100 / useGridColumnCount()}%`;
+  const minWidth = useGridCellWidth();
   const [isWhole, setIsWhole] = useState(Number.isInteger(lineItem.diameterIn));
 
   const handleSelect = diameterIn => {
