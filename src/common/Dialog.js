@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOverlayTransition } from '../hooks/useOverlayTransition';
 import { colors, radii, shadows, spacing } from '../theme';
 import AppText from './AppText';
@@ -25,6 +26,7 @@ const ModalLayer = ({ transition, label, onClose, children }) => (
 
 const InlineLayer = ({ transition, label, children }) => {
   const { isModalVisible, handleDismiss } = transition;
+  useAnnouncement(label);
 
   // There is no native dismissal to wait for.
   useEffect(() => {

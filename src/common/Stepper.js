@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme';
 import AppText from './AppText';
@@ -21,11 +21,17 @@ const Stepper = ({
   style,
 }) => {
   const { t } = useTranslation();
+
+  const handleStep = nextValue => {
+    onChange(nextValue);
+    // The screen reader's focus stays on the button, away from the value.
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  };
+
   const valueText = (
     <AppText
       variant="header"
       align="center"
-      aria-live="polite"
       numberOfLines={1}
       adjustsFontSizeToFit
     >
@@ -48,7 +54,7 @@ const Stepper = ({
           label={t('decrease', { label })}
           repeatable
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => handleStep(Math.max(min, value - step))}
           style={styles.button}
         />
         {onPressValue ? (
@@ -76,7 +82,7 @@ const Stepper = ({
           label={t('increase', { label })}
           repeatable
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => handleStep(Math.min(max, value + step))}
           style={styles.button}
         />
       </Row>

@@ -29,11 +29,13 @@ const PhotoPage = ({ photo, position, size }) => {
         />
       )}
       {isLoading && (
-        <ActivityIndicator
-          aria-label={t('common:loading')}
-          size="large"
-          color={colors.onPrimary}
-        />
+        <View accessible role="progressbar" aria-label={t('common:loading')}>
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={colors.onPrimary}
+          />
+        </View>
       )}
       {!uri && !isLoading && (
         <DarkMessage
