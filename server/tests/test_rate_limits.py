@@ -43,6 +43,15 @@ def test_one_blocked_client_does_not_lock_the_owner_out(start_api, user):
     assert log_in_from(api, "192.0.2.2", user.email) == 200
 
 
+def test_password_reset_ends_the_login_block(start_api, user, request_reset_token):
+    api = start_api(login_limit_per_email_and_ip=1, login_limit_per_email=1)
+    api.log_in(user.email, "wrong password")
+
+    api.submit_new_password(request_reset_token(user), "a new password")
+
+    assert api.log_in(user.email, "a new password").status_code == 200
+
+
 def test_concurrent_registrations_cannot_exceed_the_limit(start_api):
     api = start_api(register_limit_per_ip=3)
 

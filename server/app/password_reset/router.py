@@ -9,7 +9,7 @@ from app.core.schemas import describe_errors
 from app.password_reset import service
 from app.password_reset.schemas import PasswordResetRequest
 from app.password_reset.templating import render_template
-from app.rate_limits.service import enforce_reset_limits
+from app.rate_limits.service import clear_login_limits, enforce_reset_limits
 
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
@@ -70,6 +70,7 @@ async def show_reset_form(resources: ResourcesDep, token: str = "") -> HTMLRespo
 
 @router.post(service.RESET_PAGE_PATH, include_in_schema=False)
 async def submit_reset_form(
+    client_ip: ClientIpDep,
     resources: ResourcesDep,
     token: Annotated[str, Form()] = "",
     password: Annotated[str, Form()] = "",
@@ -83,4 +84,5 @@ async def submit_reset_form(
         return render_form_page(token, email, str(error))
     if not await service.reset_password(resources, token, password):
         return render_invalid_link_page()
+    await clear_login_limits(resources, client_ip, email)
     return render_page("success.html", status.HTTP_200_OK, email=email)

@@ -6,10 +6,11 @@ from datetime import UTC, datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col
+from sqlmodel import case, col, delete
 
 from app.core.errors import RateLimitedError
 from app.core.resources import Resources
+from app.core.settings import Settings
 from app.rate_limits.models import RateLimitCounter
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -26,17 +27,25 @@ def get_client_network(client_ip: str) -> str:
     return str(IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
 
 
+def hash_key(settings: Settings, key: str) -> str:
+    secret_key = settings.secret_key.get_secret_value().encode()
+    return hmac.digest(secret_key, key.encode(), "sha256").hex()
+
+
+def build_login_keys(network: str, email: str) -> tuple[str, str]:
+    """Return the keys that count logins to `email` from `network`, and from any address."""
+    return f"login:email-ip:{email}:{network}", f"login:email:{email}"
+
+
 async def enforce_limit(resources: Resources, key: str, max_attempt_count: int) -> None:
     """Count one attempt, and raise RateLimitedError if the window now holds too many."""
     settings = resources.settings
-    secret_key = settings.secret_key.get_secret_value().encode()
-    key_hash = hmac.digest(secret_key, key.encode(), "sha256").hex()
     now = datetime.now(UTC)
     new_expiry = now + timedelta(seconds=settings.rate_limit_window_seconds)
     is_expired = col(RateLimitCounter.expires_at) <= now
     statement = (
         insert(RateLimitCounter)
-        .values(key_hash=key_hash, attempt_count=1, expires_at=new_expiry)
+        .values(key_hash=hash_key(settings, key), attempt_count=1, expires_at=new_expiry)
         .on_conflict_do_update(
             index_elements=["key_hash"],
             set_={
@@ -63,11 +72,20 @@ async def enforce_login_limits(resources: Resources, client_ip: str, email: str)
     """The per-email limit is counted last, so one blocked client cannot lock the owner out."""
     settings = resources.settings
     network = get_client_network(client_ip)
+    email_and_ip_key, email_key = build_login_keys(network, email)
     await enforce_limit(resources, f"login:ip:{network}", settings.login_limit_per_ip)
-    await enforce_limit(
-        resources, f"login:email-ip:{email}:{network}", settings.login_limit_per_email_and_ip
-    )
-    await enforce_limit(resources, f"login:email:{email}", settings.login_limit_per_email)
+    await enforce_limit(resources, email_and_ip_key, settings.login_limit_per_email_and_ip)
+    await enforce_limit(resources, email_key, settings.login_limit_per_email)
+
+
+async def clear_login_limits(resources: Resources, client_ip: str, email: str) -> None:
+    """Call after a password reset, so that earlier wrong guesses do not block the new password."""
+    keys = build_login_keys(get_client_network(client_ip), email)
+    key_hashes = [hash_key(resources.settings, key) for key in keys]
+    async with resources.begin_transaction() as db:
+        await db.exec(
+            delete(RateLimitCounter).where(col(RateLimitCounter.key_hash).in_(key_hashes))
+        )
 
 
 async def enforce_reset_limits(resources: Resources, client_ip: str, email: str) -> None:
