@@ -67,3 +67,14 @@ def test_worker_finishes_a_deletion_that_is_not_in_redis(run_worker, user, datab
         wait_until(lambda: not database.fetch_column("SELECT id FROM pending_deletions"))
 
     assert list_files(user) == []
+
+
+def test_worker_log_holds_no_email_or_token(start_production_api, run_worker, inbox, user):
+    with run_worker() as worker:
+        api, _ = start_production_api()
+        api.request_reset(user.email)
+        [message] = wait_until(lambda: inbox.messages)
+        log = worker.read_log()
+
+    token = extract_reset_token(message.get_body(["plain"]).get_content())
+    assert [value for value in (user.email, token) if value in log] == []

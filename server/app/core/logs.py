@@ -22,3 +22,5 @@ def redact_request_logs() -> None:
 
 def configure_logging() -> None:
     logging.basicConfig(level=logging.INFO, format="%(levelname)s %(name)s: %(message)s")
+    # At INFO, arq logs each job's arguments, which hold an email address.
+    logging.getLogger("arq.worker").setLevel(logging.WARNING)
