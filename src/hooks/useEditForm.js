@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useDialog } from '../context/DialogProvider';
+import { buildNextFieldProps } from '../utils/buildNextFieldProps';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /**
@@ -41,19 +42,12 @@ export const useEditForm = ({ schema, defaultValues, save, onSaved }) => {
     }
   };
 
-  /** TextInput props that make the return key move to the field `name`. */
-  const getNextFieldProps = name => ({
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(name),
-  });
-
   return {
     control: form.control,
     isDirty,
     isSubmitting,
     allowLeave,
-    getNextFieldProps,
+    getNextFieldProps: name => buildNextFieldProps(form.setFocus, name),
     validateFields: form.trigger,
     submitForm: form.handleSubmit(submitValues),
   };

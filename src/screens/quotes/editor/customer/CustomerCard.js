@@ -65,7 +65,7 @@ const SelectedCustomer = ({ customerId, isQuoteCounted, onPress }) => {
     customer &&
     joinDetails([
       customer.phone || customer.email,
-      t('earlier_quotes', {
+      t('other_quotes', {
         count: Math.max(0, customer.quoteCount - (isQuoteCounted ? 1 : 0)),
       }),
     ]);

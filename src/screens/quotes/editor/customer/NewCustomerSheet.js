@@ -8,11 +8,13 @@ import Button from '../../../../common/Button';
 import FormTextField from '../../../../common/FormTextField';
 import Notice from '../../../../common/Notice';
 import SwitchRow from '../../../../common/SwitchRow';
+import ContactFields from '../../../../components/ContactFields';
 import { useAccountServices } from '../../../../context/AccountProvider';
 import { useDialog } from '../../../../context/DialogProvider';
 import { getContactFromSearch } from '../../../../domain/customerSearch';
 import { customerSchema } from '../../../../domain/validation/customerSchema';
 import { useMatchingCustomer } from '../../../../hooks/useCustomers';
+import { buildNextFieldProps } from '../../../../utils/buildNextFieldProps';
 
 const MatchingCustomerNotice = ({ control, onUse }) => {
   const { t } = useTranslation('editor');
@@ -42,6 +44,7 @@ const CustomerFields = ({ control, setFocus }) => {
     control,
     name: 'taxExempt',
   });
+  const getNextFieldProps = name => buildNextFieldProps(setFocus, name);
 
   return (
     <>
@@ -53,28 +56,9 @@ const CustomerFields = ({ control, setFocus }) => {
         autoComplete="off"
         autoCorrect={false}
         autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
+        {...getNextFieldProps('phone')}
       />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t('customer_phone')}
-        placeholder={t('optional')}
-        autoComplete="off"
-        keyboardType="phone-pad"
-      />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('customer_email')}
-        placeholder={t('optional')}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="email-address"
-      />
+      <ContactFields form={{ control, getNextFieldProps }} />
       <SwitchRow
         label={t('customer_tax_exempt')}
         value={taxExemptField.value}

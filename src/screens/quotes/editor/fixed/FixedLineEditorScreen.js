@@ -39,9 +39,7 @@ const FixedLineEditor = ({ line }) => {
           {...form.getFieldProps('description')}
           label={t('description')}
           placeholder={t('fixed_description_placeholder')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('unitPriceCents')}
+          {...form.getNextFieldProps('unitPriceCents')}
         />
       </Card>
       <Card title={t('unit')}>

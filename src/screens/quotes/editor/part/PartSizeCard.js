@@ -36,9 +36,7 @@ const DimensionFields = ({ form }) => {
           {...LENGTH_INPUT_PROPS}
           label={t('length')}
           suffix={t('inches')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('widthIn')}
+          {...form.getNextFieldProps('widthIn')}
           style={styles.dimension}
         />
         <FormTextField

@@ -9,6 +9,7 @@ import {
   formatFormValues,
   parseFormInputs,
 } from '../../../../domain/validation/autosaveForm';
+import { buildNextFieldProps } from '../../../../utils/buildNextFieldProps';
 
 // Valid text such as `12 1/2` is invalid halfway through, so an error waits for a pause or a blur.
 const ERROR_DELAY_MS = 900;
@@ -122,7 +123,7 @@ export const useAutosaveForm = ({
     hasVisibleError: Object.keys(formState.errors).length > 0,
     getInput: getValues,
     getFieldProps,
-    setFocus,
+    getNextFieldProps: name => buildNextFieldProps(setFocus, name),
     setInputs,
     confirmLeave,
   };
