@@ -1,48 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import { useAccountServices } from '../context/AccountProvider';
 import { useAdapters } from '../context/ServicesProvider';
 import { UserError } from '../domain/errors';
 import { addPhoto } from '../domain/quoteEdits';
-import { getBackoffDelayMs } from '../utils/backoff';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { usePhotoUris } from './usePhotoUris';
 import { useQuoteDraft } from './useQuoteDraft';
-
-const DOWNLOAD_BACKOFF = { initialDelayMs: 2000, maxDelayMs: 60000 };
 
 /** Gives the `<Image>` URL of `photo`; `uri` is null while loading and for an unavailable file. */
 export const usePhotoUri = photo => {
-  const { photoService } = useAccountServices();
-  const { files, network } = useAdapters();
-
-  const loadDisplayUri = async () => {
-    const fileUri = await photoService.getFileUri(photo);
-    return fileUri && files.getDisplayUri(fileUri);
-  };
-
-  const { data, isLoading, refetch } = useQuery({
-    queryKey: ['photoUri', photo?.id],
-    queryFn: photo ? loadDisplayUri : skipToken,
-    subscribed: useIsFocused(),
-    staleTime: ({ state }) => (state.data ? Infinity : 0),
-    // A quote can arrive from another phone before that phone has uploaded its photos.
-    refetchInterval: ({ state }) =>
-      !state.data && getBackoffDelayMs(state.dataUpdateCount, DOWNLOAD_BACKOFF),
-  });
-
-  const handleNetworkChange = useEffectEvent(isOnline => {
-    if (isOnline && data === null) {
-      refetch();
-    }
-  });
-  useEffect(
-    () => network.subscribe(isOnline => handleNetworkChange(isOnline)),
-    [network],
-  );
-
-  return { uri: data ?? null, isLoading };
+  const { urisById, isLoading } = usePhotoUris(photo ? [photo] : []);
+  return { uri: urisById[photo?.id] ?? null, isLoading };
 };
 
 /** Gives 'pending', 'uploaded' or 'failed', or undefined while loading. An unsaved photo is pending. */

@@ -11,7 +11,7 @@ const DocumentTotals = ({ rows, accentColor }) => (
       return (
         <Row
           key={key}
-          align="flex-start"
+          align="baseline"
           style={isTotal && [styles.totalRow, { borderTopColor: accentColor }]}
         >
           <DocumentText

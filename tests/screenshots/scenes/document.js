@@ -51,6 +51,28 @@ module.exports = [
     },
   }),
   definePreviewScene(
+    '-german',
+    {
+      shop: {
+        name: 'Pulverbeschichtungstechnik Müller & Söhne GmbH',
+        email: 'angebote@pulverbeschichtung-mueller.example',
+        currency: 'EUR',
+        taxRatePct: 19,
+        taxLabel: 'MwSt.',
+      },
+      quote: { adjustmentCents: 123456700, depositPct: 33.333 },
+    },
+    { settings: { locale: 'de-DE' } },
+  ),
+  definePreviewScene(
+    '-japanese',
+    {
+      shop: { currency: 'JPY', terms: '(a) Cash. (b) Card. (c) Transfer.' },
+      quote: { customer: { name: '山田自動車' } },
+    },
+    { settings: { locale: 'ja-JP' } },
+  ),
+  definePreviewScene(
     '-photos-and-terms',
     {
       photoCount: 3,
@@ -74,6 +96,20 @@ module.exports = [
         await clickButton(page, 'Share as image');
         await phone.cancelShare();
         await page.getByText('still a draft').waitFor();
+      },
+    },
+  ),
+  definePreviewScene(
+    '-shared-earlier',
+    {},
+    {
+      run: async ({ page, phone }) => {
+        await clickButton(page, 'Share as image');
+        await phone.cancelShare();
+        await clickButton(page, 'Back');
+        await phone.set({ now: '2027-01-25T09:00:00-08:00' });
+        await clickButton(page, 'Preview');
+        await page.getByText('go out on').waitFor();
       },
     },
   ),

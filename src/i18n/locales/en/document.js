@@ -19,6 +19,7 @@ export default {
   preview_subtitle: 'What your customer will see',
   share_image: 'Share as image',
   share_pdf: 'Share as PDF',
+  preparing: 'Preparing…',
   share_pdf_instead: 'Share the PDF',
   share_failed_title: 'The quote wasn’t shared',
   image_too_tall_title: 'Too long for one image',
@@ -28,6 +29,8 @@ export default {
     'This quote or its date just changed. Check the preview and share it again.',
   unconfirmed_share:
     'Did it go out? Some apps don’t tell us, so this is still a draft.',
+  unconfirmed_earlier_share:
+    'Did it go out on {{issuedOn}}? If so, it’s valid until {{validUntil}}.',
   mark_sent: 'Mark as sent',
   marked_sent: 'Marked as sent',
   not_ready_title: 'Not ready to send',

@@ -4,13 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import BottomActionBar from '../../../common/BottomActionBar';
 import Button from '../../../common/Button';
-import Notice from '../../../common/Notice';
 import Row from '../../../common/Row';
-import { useAccountServices } from '../../../context/AccountProvider';
 import { useToast } from '../../../context/ToastProvider';
-import { useDialogMutation } from '../../../hooks/useDialogMutation';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useShareQuote } from '../../../hooks/useShareQuote';
+import UnconfirmedShareNotice from './UnconfirmedShareNotice';
 
 /** Replaces the preview, and the editor and detail screen under it, with the quote's detail screen. */
 const buildShowDetailAction = (state, quoteId) => {
@@ -25,13 +23,26 @@ const buildShowDetailAction = (state, quoteId) => {
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 };
 
+const ShareButton = ({ icon, label, busy, ...buttonProps }) => {
+  const { t } = useTranslation('document');
+  const isNarrow = useIsNarrowLayout();
+
+  return (
+    <Button
+      icon={isNarrow ? undefined : icon}
+      label={busy ? t('preparing') : label}
+      busy={busy}
+      style={styles.button}
+      {...buttonProps}
+    />
+  );
+};
+
 /** `view` is the document view to capture, or null until it and its images are drawn. */
 const ShareBar = ({ quote, view }) => {
   const { t } = useTranslation('document');
   const navigation = useNavigation();
-  const { quoteStatusService } = useAccountServices();
   const { showToast } = useToast();
-  const hasIcons = !useIsNarrowLayout();
 
   const handleMarkedSent = () => {
     showToast({ message: t('marked_sent') });
@@ -43,10 +54,6 @@ const ShareBar = ({ quote, view }) => {
   const { sharePdf, shareImage, activeFormat } = useShareQuote(quote.id, {
     onMarkedSent: handleMarkedSent,
   });
-  const markSent = useDialogMutation({
-    mutationFn: () => quoteStatusService.markSent(quote.id),
-    onSuccess: handleMarkedSent,
-  });
   const isShareUnconfirmed =
     quote.status === 'draft' &&
     quote.snapshot !== null &&
@@ -55,28 +62,22 @@ const ShareBar = ({ quote, view }) => {
   return (
     <BottomActionBar>
       {isShareUnconfirmed && (
-        <Notice
-          message={t('unconfirmed_share')}
-          actionLabel={t('mark_sent')}
-          onAction={markSent.mutate}
-        />
+        <UnconfirmedShareNotice quote={quote} onMarkedSent={handleMarkedSent} />
       )}
       <Row align="stretch">
-        <Button
+        <ShareButton
           variant="secondary"
-          icon={hasIcons ? 'image-outline' : undefined}
+          icon="image-outline"
           label={t('share_image')}
           busy={activeFormat === 'image' || view === null}
           disabled={activeFormat !== null}
-          style={styles.button}
           onPress={() => shareImage(view)}
         />
-        <Button
-          icon={hasIcons ? 'file-pdf-box' : undefined}
+        <ShareButton
+          icon="file-pdf-box"
           label={t('share_pdf')}
           busy={activeFormat === 'pdf'}
           disabled={activeFormat !== null}
-          style={styles.button}
           onPress={sharePdf}
         />
       </Row>
