@@ -9,6 +9,7 @@ const ActionTile = ({
   icon,
   label,
   tone = 'primary',
+  compact = false,
   busy = false,
   style,
   ...touchableProps
@@ -28,7 +29,7 @@ const ActionTile = ({
           <Icon name={icon} color={text} />
         )}
       </View>
-      <AppText variant="label" color={text} align="center">
+      <AppText variant={compact ? 'chip' : 'label'} color={text} align="center">
         {label}
       </AppText>
     </Touchable>

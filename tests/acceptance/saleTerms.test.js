@@ -80,6 +80,14 @@ describe('the adjustment', () => {
     expect(screen.getByText(NEGATIVE_TOTAL_MESSAGE)).toBeOnTheScreen();
   });
 
+  it('says on its row that it is above the subtotal', async () => {
+    await renderTaxedDraft({ adjustmentCents: -15000 });
+
+    expect(await findButton(/^Discount/)).toHaveTextContent(
+      /More than the subtotal/,
+    );
+  });
+
   it('returns to its previous amount when invalid text is discarded', async () => {
     const { user } = await renderTaxedDraft({ adjustmentCents: -1000 });
     await press(user, /^Discount/);

@@ -79,6 +79,11 @@ module.exports = [
   }),
 
   buildScene('fixed', [/^Railing/], { seed: seedLongValues }),
+  buildScene('fixed-german', [/^Railing/], {
+    seed: seedLongValues,
+    settings: { locale: 'de-DE' },
+    run: page => fillFields(page, { Price: '1.200,50', Quantity: '1.024,5' }),
+  }),
   buildScene('fixed-new', [], { run: page => startFixedLine(page, {}) }),
   buildScene('fixed-listed', [/^Railing/, 'Save to price list'], {
     seed: seedLongValues,

@@ -108,6 +108,7 @@ export default {
   adjustment_base_surcharge: 'Added to the subtotal of {{subtotal}}.',
   adjustment_placeholder_discount: 'Repeat customer',
   adjustment_placeholder_surcharge: 'Rush job',
+  discount_too_large: 'More than the subtotal',
   amount_mode: 'Amount or percent',
   mode_amount: 'Fixed amount',
   mode_percent: 'Percentage',

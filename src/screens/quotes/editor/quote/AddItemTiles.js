@@ -15,7 +15,8 @@ const AddItemTiles = ({ actions }) => {
         <ActionTile
           key={action.label}
           {...action}
-          style={isNarrow ? styles.halfWidth : styles.quarterWidth}
+          compact={!isNarrow}
+          style={isNarrow && styles.halfWidth}
         />
       ))}
     </Row>
@@ -24,7 +25,6 @@ const AddItemTiles = ({ actions }) => {
 
 const styles = StyleSheet.create({
   halfWidth: { minWidth: '40%' },
-  quarterWidth: { paddingHorizontal: 0 },
 });
 
 export default AddItemTiles;

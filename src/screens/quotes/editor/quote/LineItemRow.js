@@ -89,8 +89,8 @@ const LineItemRow = ({
               </AppText>
             </View>
             {finishRows.map(({ colorHex, text }) => (
-              <Row key={text} gap={6}>
-                <ColorDot hex={colorHex} />
+              <Row key={text} align="flex-start" gap={6}>
+                <ColorDot hex={colorHex} style={styles.dot} />
                 <AppText variant="secondary" style={styles.text}>
                   {text}
                 </AppText>
@@ -147,6 +147,7 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexBasis: 96 },
   longTitle: { flexBasis: 150 },
+  dot: { marginTop: spacing.xs },
   badge: { marginTop: spacing.xs },
   options: { position: 'absolute', top: 0, right: 0 },
 });

@@ -35,13 +35,14 @@ const AdjustmentRow = ({ draft: { quote, totals }, onPress }) => {
       />
     );
   }
+  const isTooLarge = totals.totalCents < 0;
   return (
     <AmountRow
       icon="tag-outline"
       title={getAdjustmentLabel({ ...quote, adjustmentNote: '' }, locale)}
-      subtitle={quote.adjustmentNote}
+      subtitle={isTooLarge ? t('discount_too_large') : quote.adjustmentNote}
       amount={formatAmount(totals.adjustmentCents, quote.currency)}
-      destructive={totals.totalCents < 0}
+      destructive={isTooLarge}
       onPress={onPress}
     />
   );
