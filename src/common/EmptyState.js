@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   compact: { flexGrow: 0, gap: spacing.md, padding: spacing.sm },
-  text: { width: '100%', maxWidth: 300, gap: spacing.xs },
+  text: { width: '100%', maxWidth: 288, gap: spacing.xs },
   action: { paddingHorizontal: spacing.xxl },
 });
 

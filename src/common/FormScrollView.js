@@ -1,4 +1,10 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
@@ -11,11 +17,12 @@ export const FocusedFieldContext = createContext(null);
 export const useSetFocusedField = () => useContext(FocusedFieldContext);
 
 /** Scrolls the focused field, with its hint or error, into view when the keyboard shrinks the viewport. */
-const FormScrollView = ({ style, contentStyle, children }) => {
+const FormScrollView = ({ ref, style, contentStyle, children }) => {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const focusedFieldRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
+  useImperativeHandle(ref, () => scrollViewRef.current);
 
   const scrollToFocusedField = useCallback(() => {
     focusedFieldRef.current?.measureLayout(

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
+import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import QueryState from './QueryState';
 
@@ -23,6 +24,17 @@ const PagedList = ({ query, contentContainerStyle, ...listProps }) => {
     }
   }, [fetchNextPage, hasNextPage, isFetching, isPageRequested]);
 
+  // Under a tall header, Retry can be below the visible area.
+  if (query.isError) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.error}
+      >
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </ScrollView>
+    );
+  }
   return (
     <QueryState query={query}>
       {items => (
@@ -44,6 +56,7 @@ const PagedList = ({ query, contentContainerStyle, ...listProps }) => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: spacing.md },
+  error: { flexGrow: 1 },
 });
 
 export default PagedList;

@@ -10,7 +10,13 @@ const Row = ({
   ...viewProps
 }) => (
   <View
-    style={[styles.row, { gap, alignItems: align }, wrap && styles.wrap, style]}
+    style={[
+      styles.row,
+      gap > 0 && { gap },
+      { alignItems: align },
+      wrap && styles.wrap,
+      style,
+    ]}
     {...viewProps}
   />
 );

@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import FormScrollView from './FormScrollView';
 
-const ScreenContent = ({ style, children }) => {
+const ScreenContent = ({ ref, style, children }) => {
   const insets = useSafeAreaInsets();
 
   return (
     <FormScrollView
+      ref={ref}
       style={styles.scrollView}
       contentStyle={[
         styles.content,

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.header,
   },
-  titleRow: { minHeight: sizes.touchTarget },
+  titleRow: { minHeight: sizes.touchTarget, alignContent: 'center' },
   side: { minWidth: sizes.touchTarget },
   titles: { flex: 1 },
   // With flexShrink too, Yoga gives the row's only flexible child no basis, and the row never wraps.

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -68,11 +70,13 @@ const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');
   const { config } = useAdapters();
   const shopQuery = useShop();
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen>
       <ScreenHeader large title={t('title')} />
-      <ScreenContent style={styles.content}>
+      <ScreenContent ref={scrollViewRef} style={styles.content}>
         <QueryState query={shopQuery}>
           {shop => <ShopSections shop={shop} navigation={navigation} />}
         </QueryState>
