@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import {
   countUnsentPhotos,
+  findFailureReason,
   getUploadState,
   hasPhoto,
   listUnusedFileNames,
@@ -137,6 +138,8 @@ export const createPhotoService = ({ database, adapters, api, account }) => {
     removeOrphanFiles,
     getUploadState: photoId =>
       database.read(sql => getUploadState(sql, photoId)),
+    findFailureReason: photoIds =>
+      database.read(sql => findFailureReason(sql, photoIds)),
     countUnsentPhotos: () => database.read(countUnsentPhotos),
     retryUpload: photoId =>
       database.write(sql => markPhotosPending(sql, [photoId])),

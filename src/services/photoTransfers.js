@@ -11,12 +11,22 @@ import { getBackoffDelayMs } from '../utils/backoff';
 import { getPhotoDirectoryUri } from './accountStorage';
 
 export const RETRY_BACKOFF = { initialDelayMs: 10000, maxDelayMs: 3600000 };
+export const MAX_UPLOAD_ATTEMPTS = 5;
 
-const MAX_UPLOAD_ATTEMPTS = 5;
 const PERMANENT_FAILURE_STATUSES = [400, 413];
 
 const getMimeType = fileName =>
   fileName.endsWith('.png') ? 'image/png' : 'image/jpeg';
+
+const getFailureReason = ({ status, code }) => {
+  if (status === 413) {
+    return code === 'quota_exceeded' ? 'storage_full' : 'too_large';
+  }
+  if (status === 400) {
+    return 'unreadable';
+  }
+  return status ? 'server' : 'connection';
+};
 
 const isSessionError = error =>
   error.status === 401 || error.code === 'session_ended';
@@ -35,6 +45,11 @@ export const createPhotoTransfers = ({ database, adapters, api, account }) => {
     return { attemptCount, nextAttemptAt: clock.now() + delayMs };
   };
 
+  // The system reports Wi-Fi without an uplink as online.
+  const isOfflineError = async error =>
+    !network.isOnline() ||
+    (error.status === null && !(await api.health.isServerReachable()));
+
   /** Gives `{ response }` or `{ error }`. */
   const attemptRequest = async sendRequest => {
     let hasNetworkChanged = false;
@@ -44,7 +59,11 @@ export const createPhotoTransfers = ({ database, adapters, api, account }) => {
     try {
       return { response: await sendRequest() };
     } catch (error) {
-      if (hasNetworkChanged || !network.isOnline() || isSessionError(error)) {
+      if (
+        hasNetworkChanged ||
+        isSessionError(error) ||
+        (await isOfflineError(error))
+      ) {
         throw error;
       }
       return { error };
@@ -58,7 +77,7 @@ export const createPhotoTransfers = ({ database, adapters, api, account }) => {
     const fileUri = `${directoryUri}/${fileName}`;
     // Android reports a missing file as a network error.
     if (!(await files.exists(fileUri))) {
-      await database.write(sql => markUploadFailed(sql, id));
+      await database.write(sql => markUploadFailed(sql, id, 'missing_file'));
       return;
     }
 
@@ -79,7 +98,9 @@ export const createPhotoTransfers = ({ database, adapters, api, account }) => {
       PERMANENT_FAILURE_STATUSES.includes(error.status) ||
       retry.attemptCount >= MAX_UPLOAD_ATTEMPTS;
     await database.write(sql =>
-      isFinal ? markUploadFailed(sql, id) : rescheduleUpload(sql, id, retry),
+      isFinal
+        ? markUploadFailed(sql, id, getFailureReason(error))
+        : rescheduleUpload(sql, id, retry),
     );
   };
 

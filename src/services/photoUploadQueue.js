@@ -4,7 +4,10 @@ import {
   findNextUpload,
 } from '../database/repositories/photoQueueRepository';
 import { countPendingChanges } from '../database/repositories/syncStateRepository';
+import { getBackoffDelayMs } from '../utils/backoff';
 import { createPhotoTransfers, RETRY_BACKOFF } from './photoTransfers';
+
+const INTERRUPTION_BACKOFF = { initialDelayMs: 10000, maxDelayMs: 60000 };
 
 // The backup refers to a photo until the change that dropped it has been pushed.
 const findSafeDeletion = async sql => {
@@ -31,6 +34,7 @@ export const createPhotoUploadQueue = context => {
   let isStarted = false;
   let isRunning = false;
   let isRunRequested = false;
+  let interruptionCount = 0;
   let timer = null;
 
   const getRemainingDelayMs = task => {
@@ -73,6 +77,18 @@ export const createPhotoUploadQueue = context => {
     return Infinity;
   };
 
+  // After a storage, session or connection error the task is still queued.
+  const runWithBackoff = async () => {
+    try {
+      const delayMs = await runDueTasks();
+      interruptionCount = 0;
+      return delayMs;
+    } catch {
+      interruptionCount += 1;
+      return getBackoffDelayMs(interruptionCount, INTERRUPTION_BACKOFF);
+    }
+  };
+
   const requestRun = async () => {
     isRunRequested = true;
     if (isRunning) {
@@ -83,8 +99,7 @@ export const createPhotoUploadQueue = context => {
     let delayMs;
     while (isRunRequested) {
       isRunRequested = false;
-      // After a storage, session or connection error the task is still queued.
-      delayMs = await runDueTasks().catch(() => RETRY_BACKOFF.initialDelayMs);
+      delayMs = await runWithBackoff();
     }
     isRunning = false;
     if (isStarted && delayMs < Infinity) {

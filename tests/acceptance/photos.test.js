@@ -68,6 +68,18 @@ describe('adding a photo from the gallery', () => {
     expect(await findButton('Photo 1, Uploaded')).toBeOnTheScreen();
   });
 
+  it('says so when the account has no storage left', async () => {
+    app.adapters.connection.failRequests({
+      route: 'POST /photos',
+      status: 413,
+      code: 'quota_exceeded',
+    });
+
+    await addPhoto('Choose from gallery');
+
+    expect(await screen.findByText(/photo storage is full/)).toBeOnTheScreen();
+  });
+
   it('attaches the photo to the line that is open', async () => {
     await pressButton('Add wheels');
     await findHeading('Wheels');

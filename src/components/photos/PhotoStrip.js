@@ -6,6 +6,7 @@ import { useRetryUpload } from '../../hooks/usePhotos';
 import { spacing } from '../../theme';
 import PhotoThumbnail from './PhotoThumbnail';
 import PhotoViewer from './PhotoViewer';
+import UploadFailureNotice from './UploadFailureNotice';
 
 /** Thumbnails with their upload state. With `onRemove(photo)`, the viewer offers removal. */
 const PhotoStrip = ({ photos, onRemove, style }) => {
@@ -20,7 +21,7 @@ const PhotoStrip = ({ photos, onRemove, style }) => {
     return null;
   }
   return (
-    <View style={style}>
+    <View style={[styles.strip, style]}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -36,6 +37,7 @@ const PhotoStrip = ({ photos, onRemove, style }) => {
           />
         ))}
       </ScrollView>
+      <UploadFailureNotice photos={photos} />
       {viewedIndex !== null && (
         <PhotoViewer
           photos={photos}
@@ -50,6 +52,7 @@ const PhotoStrip = ({ photos, onRemove, style }) => {
 };
 
 const styles = StyleSheet.create({
+  strip: { gap: spacing.sm },
   thumbnails: { gap: spacing.sm },
 });
 

@@ -10,6 +10,7 @@ import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoUri, useUploadState } from '../../hooks/usePhotos';
 import { colors, spacing } from '../../theme';
+import UploadFailureNotice from './UploadFailureNotice';
 import { UPLOAD_STATE_STYLES } from './uploadStates';
 
 const UploadStateDetail = ({ uploadState }) => {
@@ -38,18 +39,20 @@ const UploadStateDetail = ({ uploadState }) => {
 const PhotoViewerFooter = ({ photos, index, onIndexChange, onRetry }) => {
   const { t } = useTranslation('photos');
   const paddingBottom = useBottomPadding();
-  const uploadState = useUploadState(photos[index].id);
-  const { uri } = usePhotoUri(photos[index]);
+  const photo = photos[index];
+  const uploadState = useUploadState(photo.id);
+  const { uri } = usePhotoUri(photo);
   const hasOtherPhotos = photos.length > 1;
 
   return (
     <View style={[styles.footer, { paddingBottom }]}>
+      <UploadFailureNotice photos={[photo]} />
       {uploadState === 'failed' && (
         <Button
           label={t('retry_upload')}
           icon="refresh"
           variant="light"
-          onPress={() => onRetry(photos[index])}
+          onPress={() => onRetry(photo)}
         />
       )}
       <Row gap={spacing.md}>

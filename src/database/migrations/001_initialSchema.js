@@ -7,6 +7,7 @@ export default [
     height INTEGER NOT NULL,
     upload_state TEXT NOT NULL CHECK (upload_state IN ('pending', 'uploaded', 'failed')),
     remote_path TEXT,
+    failure_reason TEXT,
     attempt_count INTEGER NOT NULL DEFAULT 0,
     next_attempt_at INTEGER NOT NULL DEFAULT 0
   )`,

@@ -1,3 +1,5 @@
+import { ID_LIST } from '../rows';
+
 /** Gives the pending upload with the earliest `nextAttemptAt`, or undefined. A logo has no `quoteId`. */
 export const findNextUpload = async sql => {
   const [upload] = await sql.execute(
@@ -15,10 +17,21 @@ export const markUploaded = (sql, photoId, remotePath) =>
     [remotePath, photoId],
   );
 
-export const markUploadFailed = (sql, photoId) =>
-  sql.execute("UPDATE photos SET upload_state = 'failed' WHERE id = ?", [
-    photoId,
-  ]);
+export const markUploadFailed = (sql, photoId, failureReason) =>
+  sql.execute(
+    "UPDATE photos SET upload_state = 'failed', failure_reason = ? WHERE id = ?",
+    [failureReason, photoId],
+  );
+
+/** Gives the reason of the oldest failed upload among `photoIds`, or null. */
+export const findFailureReason = async (sql, photoIds) => {
+  const [row] = await sql.execute(
+    `SELECT failure_reason FROM photos
+     WHERE id IN ${ID_LIST} AND upload_state = 'failed' ORDER BY rowid LIMIT 1`,
+    [photoIds],
+  );
+  return row?.failureReason ?? null;
+};
 
 export const rescheduleUpload = (
   sql,

@@ -21,6 +21,17 @@ export default {
   detail_offline: 'Saved on this phone. It uploads when you’re back online.',
   detail_uploaded: 'Stored in your account.',
   detail_failed: 'This photo didn’t upload, so it’s only on this phone.',
+  failure_storage_full:
+    'Your account’s photo storage is full. Remove photos you don’t need, then retry.',
+  failure_too_large: 'The photo is too large to upload.',
+  failure_unreadable:
+    'The server couldn’t read the photo. Retry, or add it again.',
+  failure_missing_file:
+    'The photo’s file is no longer on this phone. Add it again.',
+  failure_connection:
+    'The upload kept getting cut off. Retry with a better signal.',
+  failure_server:
+    'The server had a problem with the upload. Retry in a moment.',
   retry_upload: 'Retry upload',
   retry_upload_label: 'Retry upload of photo {{position}}',
 
