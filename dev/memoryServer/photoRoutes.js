@@ -3,13 +3,26 @@ import { HttpError, validateFields } from './HttpError';
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 const ID_PATTERN = /^[A-Za-z0-9][\w.-]{0,63}$/;
 const IMAGE_FORMATS = [
-  { mediaType: 'image/jpeg', signature: [0xff, 0xd8, 0xff] },
-  { mediaType: 'image/png', signature: [0x89, 0x50, 0x4e, 0x47] },
+  {
+    mediaType: 'image/jpeg',
+    signature: [0xff, 0xd8, 0xff],
+    endMarker: [0xff, 0xd9],
+  },
+  {
+    mediaType: 'image/png',
+    signature: [0x89, 0x50, 0x4e, 0x47],
+    endMarker: [0xae, 0x42, 0x60, 0x82],
+  },
 ];
 
+const hasBytesAt = (bytes, offset, expectedBytes) =>
+  expectedBytes.every((byte, index) => bytes[offset + index] === byte);
+
 const findImageFormat = bytes =>
-  IMAGE_FORMATS.find(({ signature }) =>
-    signature.every((byte, index) => bytes[index] === byte),
+  IMAGE_FORMATS.find(
+    ({ signature, endMarker }) =>
+      hasBytesAt(bytes, 0, signature) &&
+      hasBytesAt(bytes, bytes.length - endMarker.length, endMarker),
   );
 
 export const createPhotoRoutes = accountStore => ({

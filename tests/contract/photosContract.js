@@ -57,9 +57,13 @@ export const describePhotosContract = getDevice => {
       expect(await downloadBytes(upload.photoId)).toEqual(PNG_BYTES);
     });
 
-    it('answers 400 for a file that is not an image', async () => {
+    it.each([
+      ['a file that is not an image', Buffer.from('plain text')],
+      ['a truncated JPEG', JPEG_BYTES.subarray(0, -1)],
+      ['a truncated PNG', PNG_BYTES.subarray(0, -1)],
+    ])('answers 400 for %s', async (description, bytes) => {
       await expect(
-        photos.uploadPhoto(buildUpload({ bytes: Buffer.from('plain text') })),
+        photos.uploadPhoto(buildUpload({ bytes })),
       ).rejects.toMatchObject({ status: 400, code: 'invalid_image' });
     });
 

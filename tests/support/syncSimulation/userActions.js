@@ -20,7 +20,7 @@ import { getPhotoDirectoryUri } from '../../../src/services/accountStorage';
 
 // Every device works on the newest few quotes, so that changes often conflict.
 const CONTESTED_QUOTE_COUNT = 2;
-const JPEG_SIGNATURE = Uint8Array.of(0xff, 0xd8, 0xff);
+const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 const LINE_BUILDERS = [
   buildFixedLine,
   buildPartLine,
@@ -58,7 +58,7 @@ const writePhotoFile = async ({ adapters: { files }, account }) => {
   const fileName = `${id}.jpg`;
   await files.writeBytes(
     `${getPhotoDirectoryUri(files, account.id)}/${fileName}`,
-    JPEG_SIGNATURE,
+    EMPTY_JPEG,
   );
   return { id, fileName, width: 4, height: 3 };
 };
