@@ -22,3 +22,9 @@ it('replaces a common powder with a saved color of the same name', () => {
 
   expect(searchColorChoices([savedColor], 'Candy Red')).toEqual([savedColor]);
 });
+
+it('finds a RAL grey by the spelling gray', () => {
+  expect(searchColorChoices([], 'anthracite gray')).toMatchObject([
+    { name: 'RAL 7016 Anthracite grey' },
+  ]);
+});

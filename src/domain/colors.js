@@ -32,10 +32,16 @@ export const RAL_CLASSIC_COLORS = Object.entries(RAL.classic).map(
   }),
 );
 
+// RAL names use the British spelling.
+const normalizeSpelling = text => text.replace(/gray/gi, 'grey');
+
 /** Matches by name or RAL number, with or without the space in "RAL 9005". */
 export const filterColors = (colors, searchText) =>
   colors.filter(({ name }) =>
-    matchesSearch(name, searchText.replace(/\bral-?(?=\d)/i, 'ral ')),
+    matchesSearch(
+      `${name} ${normalizeSpelling(name)}`,
+      normalizeSpelling(searchText).replace(/\bral-?(?=\d)/i, 'ral '),
+    ),
   );
 
 export const findColorByName = (colors, name) =>
