@@ -18,6 +18,14 @@ STAGES = (
         step_count=1600,
         learning_rates=(6e-3, 1e-3),
     ),
+    Stage(
+        seed=2,
+        scene_seeds=range(12_000),
+        image_size=160,
+        batch_size=16,
+        step_count=800,
+        learning_rates=(3e-3, 3e-3),
+    ),
 )
 
 
@@ -29,9 +37,10 @@ def main() -> None:
 
     scene_directory = arguments.work_directory / "scenes"
     checkpoint_paths = [arguments.work_directory / f"stage_{stage.seed}.pt" for stage in STAGES]
+    scene_count = max(stage.scene_seeds.stop for stage in STAGES)
+    write_scenes(scene_directory, range(scene_count), PROCESS_COUNT)
     initial_path = None
     for stage, checkpoint_path in zip(STAGES, checkpoint_paths, strict=True):
-        write_scenes(scene_directory, stage.scene_seeds, PROCESS_COUNT)
         train_stage(stage, scene_directory, initial_path, checkpoint_path)
         initial_path = checkpoint_path
     arguments.output.write_bytes(export_network(load_network(checkpoint_paths[-1])))

@@ -43,7 +43,7 @@ def sample_saturated_color(rng: Generator) -> Array:
 def sample_black_coat(rng: Generator) -> Material:
     return Material(
         sample_gray(rng, 0.003, 0.03),
-        reflectance=rng.uniform(0.03, 0.09),
+        reflectance=rng.uniform(0.035, 0.13),
         coat_roughness=sample_item(rng, (0, 1, 2, 3), (5, 3, 2, 1)),
     )
 
@@ -87,7 +87,7 @@ def sample_chrome(rng: Generator) -> Material:
 
 def sample_rubber(rng: Generator) -> Material:
     return Material(
-        sample_gray(rng, 0.008, 0.14),
+        sample_gray(rng, 0.012, 0.22),
         reflectance=rng.uniform(0.01, 0.05),
         coat_roughness=sample_integer(rng, 2, 3),
     )

@@ -14,7 +14,7 @@ from wheel_training.rendering.scene import Scene, sample_non_wheel_scene, sample
 from wheel_training.rendering.shading import shade_scene
 from wheel_training.rendering.textures import sample_background
 
-WHEEL_PROBABILITY = 0.82
+WHEEL_PROBABILITY = 0.87
 LIP_CIRCLE = revolve_profile([(1, 0)], 90)[0]
 SECTION_LABELS = (Label.SPOKES, Label.LIP, Label.FACE, Label.BARREL)
 DISC_BIT = len(SECTION_LABELS)

@@ -19,8 +19,8 @@ from wheel_training.rendering.vehicle import (
 from wheel_training.rendering.wheel import build_wheel, sample_design
 
 Z_TO_Y_ROTATION = (-np.pi / 2, 0, 0)
-SETTING_WEIGHTS = {"lying": 36, "standing": 30, "hanging": 12, "on_car": 22}
-TIRE_PROBABILITIES = {"lying": 0.5, "standing": 0.45, "hanging": 0.1, "on_car": 1.0}
+SETTING_WEIGHTS = {"lying": 38, "standing": 31, "hanging": 13, "on_car": 18}
+TIRE_PROBABILITIES = {"lying": 0.42, "standing": 0.35, "hanging": 0.1, "on_car": 1.0}
 
 
 @dataclass(frozen=True)
@@ -43,13 +43,13 @@ def build_floor(pose: Array) -> SceneObject:
 def sample_camera(rng: Generator, image_size: int, is_lying: bool) -> Camera:
     """Looks across a lying subject from its near side, and down at an upright one."""
     if is_lying:
-        yaw, pitch = rng.normal(0, 0.15), -rng.triangular(0, 0.45, 1.2)
+        yaw, pitch = rng.normal(0, 0.15), -rng.triangular(0, 0.45, 1.25)
     else:
         yaw, pitch = np.clip(rng.normal(0, 0.42), -1, 1), rng.triangular(-0.2, 0.15, 0.8)
-    distance = sample_log_uniform(rng, 2.4, 8)
+    distance = sample_log_uniform(rng, 2.1, 7)
     direction = np.array([np.sin(yaw) * np.cos(pitch), np.sin(pitch), np.cos(yaw) * np.cos(pitch)])
     # The fraction of the image's side that the subject's diameter covers.
-    coverage = rng.uniform(0.45, 0.78) if rng.random() < 0.86 else rng.uniform(0.18, 0.45)
+    coverage = rng.uniform(0.5, 0.8) if rng.random() < 0.88 else rng.uniform(0.18, 0.45)
     distance = max(distance, 1.3 / coverage)
     target = rng.uniform(-1, 1, 3) * (1, 1, 0) * (1 / coverage - 1) * 0.45
     view = build_view(direction * distance, target, rng.normal(0, 0.1))
@@ -93,7 +93,7 @@ def sample_wheel_scene(rng: Generator, image_size: int) -> Scene:
     is_lying, is_on_car = setting == "lying", setting == "on_car"
     has_tire = rng.random() < TIRE_PROBABILITIES[setting]
     design = sample_design(rng)
-    interior_visibility = rng.uniform(0.25, 1) if has_tire else rng.uniform(0.6, 1)
+    interior_visibility = rng.uniform(0.25, 1) if has_tire else rng.uniform(0.55, 1.25)
     if is_on_car:
         interior_visibility *= 0.4
     meshes = build_wheel(rng, design, image_size // 2, interior_visibility)

@@ -33,6 +33,7 @@ class SpokeLayout:
     sector_count: int
     strokes: list[Stroke]
     is_mirrored: bool = True
+    web_probability: float = 0.25
 
 
 @dataclass(frozen=True)
@@ -43,12 +44,14 @@ class SpokePattern:
     window_radius: float
     """Outer radius of the openings between the spokes."""
     has_spokes: bool = True
+    has_webs: bool = False
+    """Whether recessed webs join the ridges into wide spokes."""
 
 
 def sample_straight_layout(rng: Generator) -> SpokeLayout:
     count = sample_item(rng, (3, 4, 5, 6, 7, 8, 9, 10, 12), (1, 1, 9, 5, 2, 2, 2, 4, 2))
-    root_width = rng.uniform(0.3, 0.95) / max(count, 5)
-    tip_width = root_width * sample_log_uniform(rng, 0.35, 1.7)
+    root_width = rng.uniform(0.3, 1.15) / max(count, 5)
+    tip_width = root_width * sample_log_uniform(rng, 0.25, 1.7)
     middle_width = (root_width + tip_width) / 2 * rng.uniform(0.7, 1.1)
     stroke = [(0.1, 0.0, root_width), (0.6, 0.0, middle_width), (END_RADIUS, 0.0, tip_width)]
     return SpokeLayout(count, [stroke], is_mirrored=False)
@@ -75,6 +78,19 @@ def sample_twin_layout(rng: Generator) -> SpokeLayout:
         angle = sample_item(rng, (0.0, 0.5))
         strokes.append([(0.1, angle, width), (END_RADIUS, angle, width)])
     return SpokeLayout(count, strokes)
+
+
+def sample_ribbed_layout(rng: Generator) -> SpokeLayout:
+    """Wide spokes that each consist of two or three close ribs."""
+    count = sample_item(rng, (5, 6, 7), (7, 2, 1))
+    width, root_offset = rng.uniform(0.018, 0.04), rng.uniform(0.06, 0.17)
+    tip_offset = rng.uniform(0.02, 0.16)
+    sectors_per_radian = count / (2 * np.pi)
+    root = (0.28, np.arcsin(root_offset / 0.28) * sectors_per_radian, width)
+    strokes = [[root, (END_RADIUS, tip_offset * sectors_per_radian, width)]]
+    if rng.random() < 0.3:
+        strokes.append([(0.1, 0.0, width), (END_RADIUS, 0.0, width)])
+    return SpokeLayout(count, strokes, web_probability=0.8)
 
 
 def sample_fork_layout(rng: Generator) -> SpokeLayout:
@@ -122,7 +138,8 @@ def sample_angular_layout(rng: Generator) -> SpokeLayout:
 LAYOUT_WEIGHTS = {
     sample_straight_layout: 20,
     sample_multi_spoke_layout: 11,
-    sample_twin_layout: 21,
+    sample_twin_layout: 19,
+    sample_ribbed_layout: 10,
     sample_fork_layout: 16,
     sample_mesh_layout: 9,
     sample_turbine_layout: 10,
@@ -153,6 +170,14 @@ def draw_layout(
     return mask
 
 
+def add_webs(solid: Array, max_gap: int) -> Array:
+    """Fills each window of `solid` that is nowhere wider than `max_gap` pixels."""
+    _, window_indices = cv2.connectedComponents(~solid)
+    is_wide = cv2.distanceTransform(~solid, cv2.DIST_L2, 3) > max_gap / 2
+    is_open = np.isin(window_indices, np.unique(window_indices[is_wide]))
+    return np.where(is_open, 0, 255).astype(np.uint8)
+
+
 def sample_stroke_pattern(rng: Generator, grid_size: int, hub_radius: float) -> SpokePattern:
     layout = sample_item(rng, list(LAYOUT_WEIGHTS), list(LAYOUT_WEIGHTS.values()))(rng)
     smoothing_count = sample_item(rng, (0, 2))
@@ -165,6 +190,10 @@ def sample_stroke_pattern(rng: Generator, grid_size: int, hub_radius: float) -> 
     blurred = cv2.GaussianBlur(solid, (0, 0), grid_size * sample_log_uniform(rng, 0.006, 0.03))
     solid[blurred > 127] = 255
     ridges = draw_layout(layout, grid_size, rng.uniform(0.25, 0.6), smoothing_count)
+    if layout.is_mirrored and rng.random() < layout.web_probability:
+        webbed = add_webs(solid, max_gap=round(grid_size * rng.uniform(0.08, 0.22)))
+        if cv2.countNonZero(~webbed) > 0.55 * cv2.countNonZero(~solid):
+            return SpokePattern(webbed, solid, window_radius, has_webs=True)
     return SpokePattern(solid, ridges, window_radius)
 
 

@@ -58,7 +58,7 @@ def sample_design(rng: Generator) -> WheelDesign:
         width=spoke_depth + rng.uniform(0.2, 0.3) if is_narrow else rng.uniform(0.7, 1.15),
         spoke_radius=spoke_radius,
         spoke_depth=spoke_depth,
-        hub_radius=rng.uniform(0.25, 0.37) / spoke_radius,
+        hub_radius=rng.uniform(0.23, 0.36) / spoke_radius,
         coat=coat,
         accent_coat=sample_accent(rng),
         is_machined=rng.random() < (0.42 if is_dark else 0.1),
@@ -76,7 +76,7 @@ def build_rim(rng: Generator, design: WheelDesign, lip_inner_radius: float) -> l
     step = [(flange_radius - 0.012, -step_depth * 0.8), (step_radius, -step_depth)]
     front_profile = round_corners([*flange, *step, (seat_radius, -seat_depth)])
     coat = design.coat
-    if design.spoke_depth > 0.06 and rng.random() < 0.3:
+    if rng.random() < (0.3 if design.spoke_depth > 0.06 else 0.04):
         coat = sample_item(rng, (materials.sample_chrome, materials.sample_coat))(rng)
     front = build_mesh(revolve_profile(front_profile, 120), coat)
     front.labels[:] = np.where(front_profile[1:, :1] < lip_inner_radius, Label.BARREL, Label.LIP)
@@ -125,7 +125,11 @@ def sample_relief(
     height = -(bevel ** sample_item(rng, (1, 2))) * bevel_width * rng.uniform(0.3, 1)
     tops = distance - bevel_width * 0.7
     style = sample_item(rng, ("flat", "ridge", "pocket"), (9, 5, 6))
-    if style == "ridge":
+    if not is_machined and rng.random() < 0.5:
+        # A crown or a waviness breaks the reflections of a glossy coat into streaks.
+        height += np.minimum(distance - 0.05, 0.03) * rng.uniform(0, 0.35)
+        height += sample_noise(rng, len(distance), 14) * rng.uniform(0, 0.005)
+    if style == "ridge" or pattern.has_webs:
         ridge_distance = compute_signed_distance(pattern.ridge_mask)
         height += np.clip(ridge_distance, -rng.uniform(0.015, 0.06), 0) * rng.uniform(0.4, 1.2)
         tops = np.minimum(distance, ridge_distance)
