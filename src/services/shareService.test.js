@@ -22,9 +22,6 @@ const importLogo = async width =>
     await writeTestImage(adapters.files, { width, format: 'png' }),
   );
 
-const getStatus = async id =>
-  (await services.quoteService.getQuoteDetails(id)).quote.status;
-
 const exportCsv = async (filters = {}) => {
   await services.shareService.shareQuotesCsv(filters);
   return Buffer.from(

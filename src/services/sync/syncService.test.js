@@ -1,3 +1,4 @@
+import { buildWheelLine } from '../../../dev/seed/lineItemBuilders';
 import { seedQuote } from '../../../dev/seed/seedQuote';
 import { createTestAccount } from '../../../tests/support/createTestAccount';
 import { createTestAdapters } from '../../../tests/support/createTestAdapters';
@@ -8,6 +9,11 @@ import {
   openSecondDevice,
   syncDevices,
 } from '../../../tests/support/syncDevices';
+import {
+  MAX_LINE_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+} from '../../domain/limits';
 
 let first;
 let quote;
@@ -136,6 +142,24 @@ describe('pushing', () => {
     expect(pushSpy.mock.calls).toMatchObject([
       [[{ kind: 'quote', id: quote.id }]],
     ]);
+  });
+
+  it('fits the largest quote that the app allows in one record', async () => {
+    const name = '王'.repeat(MAX_NAME_LENGTH);
+    const text = '王'.repeat(MAX_NOTES_LENGTH);
+    const sectionColors = { spokes: name, lip: name, barrel: name, face: name };
+    await first.services.shopService.saveShop({ terms: text });
+    await seedQuote(first.services, {
+      status: 'sent',
+      note: text,
+      lineItems: Array.from({ length: MAX_LINE_COUNT }, () =>
+        buildWheelLine({ description: name, color: name, sectionColors }),
+      ),
+    });
+
+    await syncDevices(first);
+
+    expect(await first.services.syncService.countPendingChanges()).toBe(0);
   });
 
   it('makes no conflict copy after a lost response', async () => {
