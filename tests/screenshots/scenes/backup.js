@@ -6,6 +6,7 @@ const {
   waitForText,
 } = require('../../support/browser/settingsDriver');
 const {
+  seedFailedUpload,
   seedIncomingRecords,
   seedQuotaError,
   seedSyncNotices,
@@ -63,6 +64,15 @@ module.exports = [
     { serverStatus: 413 },
     seedQuotaError,
   ),
+  {
+    name: 'backup-photos-failed',
+    seed: seedFailedUpload,
+    run: async ({ page }) => {
+      await openTab(page, 'Settings');
+      await waitForText(page, 'The upload didn’t finish');
+    },
+    scrollTo: page => page.getByText('1 photo waiting'),
+  },
   {
     name: 'backup-turn-off',
     run: async ({ page }) => {

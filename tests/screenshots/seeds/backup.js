@@ -28,6 +28,11 @@ const seedIncomingRecords = async (
     hasMore,
     remainingCount,
     latestRevision: cursor,
+    epoch: 0,
+  };
+  const success = {
+    status: 200,
+    headers: { 'content-type': 'application/json' },
   };
   const { httpAdapter } = transport;
   transport.httpAdapter = async config => {
@@ -35,10 +40,10 @@ const seedIncomingRecords = async (
       return httpAdapter(config);
     }
     if (config.params.cursor < cursor) {
-      return { status: 200, data: page, config };
+      return { ...success, data: page, config };
     }
     if (!hasMore) {
-      return { status: 200, data: { ...page, records: [] }, config };
+      return { ...success, data: { ...page, records: [] }, config };
     }
     if (laterStatus) {
       settings.set({ serverStatus: laterStatus });
@@ -75,4 +80,16 @@ const seedSyncNotices = async ({ services, seedQuote }) => {
   }
 };
 
-module.exports = { seedIncomingRecords, seedQuotaError, seedSyncNotices };
+const seedFailedUpload = async ({ services, importSampleLogo }) => {
+  await services.shopService.saveShop({ logo: await importSampleLogo() });
+  await services.database.write(sql =>
+    sql.execute("UPDATE photos SET upload_state = 'failed'"),
+  );
+};
+
+module.exports = {
+  seedFailedUpload,
+  seedIncomingRecords,
+  seedQuotaError,
+  seedSyncNotices,
+};
