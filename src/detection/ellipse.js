@@ -1,13 +1,13 @@
 // An ellipse is {center, xx, xy, yy}: the points whose offset (x, y) from the
 // center satisfies xx·x² + xy·x·y + yy·y² = 1.
-import { mean } from 'd3-array';
+import { least, mean, sum } from 'd3-array';
 import { Matrix, QrDecomposition } from 'ml-matrix';
 
 const POLYGON_POINT_COUNT = 72;
 const MIN_FIT_POINT_COUNT = 8;
 const MAX_FIT_POINT_COUNT = 40;
 const ARC_COUNT = 8;
-const INLIER_TOLERANCE = 0.04;
+const OUTLIER_DISTANCE = 3.5;
 
 const evaluateQuadratic = ({ xx, xy, yy }, x, y) =>
   xx * x * x + xy * x * y + yy * y * y;
@@ -82,12 +82,19 @@ const fitLeastSquares = points => {
   return scaleEllipse(conic, Math.sqrt(1 + evaluateQuadratic(conic, x, y)));
 };
 
-const findInliers = (ellipse, points) =>
-  points.filter(
-    point =>
-      ellipse &&
-      Math.abs(getRelativeRadius(ellipse, point) - 1) < INLIER_TOLERANCE,
-  );
+/** Returns each point's approximate distance, capped at OUTLIER_DISTANCE. */
+const measureDistances = (ellipse, points) => {
+  const meanRadius = Math.sqrt(getEllipseArea(ellipse) / Math.PI);
+  return points.map(point => {
+    const relativeError = Math.abs(getRelativeRadius(ellipse, point) - 1);
+    return Math.min(relativeError * meanRadius, OUTLIER_DISTANCE);
+  });
+};
+
+const findInliers = (ellipse, points) => {
+  const distances = measureDistances(ellipse, points);
+  return points.filter((_, index) => distances[index] < OUTLIER_DISTANCE);
+};
 
 const listHalfArcs = points =>
   Array.from({ length: ARC_COUNT }, (_, index) => {
@@ -103,18 +110,17 @@ export const fitEllipse = contour => {
   const stride = Math.ceil(contour.length / MAX_FIT_POINT_COUNT);
   const points = contour.filter((_, index) => index % stride === 0);
   const overallFit = fitLeastSquares(points);
-  let inliers = findInliers(overallFit, points);
-  if (overallFit && inliers.length === points.length) {
+  if (overallFit && findInliers(overallFit, points).length === points.length) {
     return { ellipse: overallFit, inlierRatio: 1 };
   }
 
-  for (const arc of listHalfArcs(points)) {
-    const arcInliers = findInliers(fitLeastSquares(arc), points);
-    if (arcInliers.length > inliers.length) {
-      inliers = arcInliers;
-    }
-  }
-  const ellipse = fitLeastSquares(inliers);
+  const candidates = [overallFit, ...listHalfArcs(points).map(fitLeastSquares)];
+  const bestFit = least(candidates.filter(Boolean), candidate =>
+    sum(measureDistances(candidate, points)),
+  );
+  const ellipse = bestFit
+    ? fitLeastSquares(findInliers(bestFit, points))
+    : null;
   return (
     ellipse && {
       ellipse,

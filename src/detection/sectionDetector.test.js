@@ -41,7 +41,7 @@ const createColorModel = (probabilities = {}) => {
 
 /** Returns a function from a pixel to its part. Four spokes lie along the axes. */
 const drawWheel =
-  ({ x, y, radius, betweenSpokes = 'opening' }) =>
+  ({ x, y, radius, spokes = 'spokes', betweenSpokes = 'opening' }) =>
   (pixelX, pixelY) => {
     const offsets = [pixelX - x, pixelY - y].map(Math.abs);
     const distance = Math.hypot(...offsets) / radius;
@@ -54,7 +54,7 @@ const drawWheel =
     if (distance < 0.3) {
       return 'face';
     }
-    return Math.min(...offsets) < 0.1 * radius ? 'spokes' : betweenSpokes;
+    return Math.min(...offsets) < 0.1 * radius ? spokes : betweenSpokes;
   };
 
 const detectSections = (getPart, segmentationModel = createColorModel()) => {
@@ -128,11 +128,25 @@ describe('createSectionDetector', () => {
   });
 
   it('leaves out a section with a low probability', async () => {
-    const model = createColorModel({ spokes: 0.55 });
+    const wheel = drawWheel({ ...WHEEL, betweenSpokes: 'innerBarrel' });
+    const model = createColorModel({ barrel: 0.55 });
 
-    const sections = await detectSections(drawWheel(WHEEL), model);
+    const sections = await detectSections(wheel, model);
+
+    expect(listNames(sections)).toEqual(['spokes', 'lip', 'face']);
+  });
+
+  it('reports the whole disc of a wheel without spokes as its face', async () => {
+    const wheel = drawWheel({
+      ...WHEEL,
+      spokes: 'face',
+      betweenSpokes: 'face',
+    });
+
+    const sections = await detectSections(wheel);
 
     expect(listNames(sections)).toEqual(['lip', 'face']);
+    expect(listNamesAt(sections, 285, 195)).toEqual(['face']);
   });
 
   it('outlines only the largest of two wheels', async () => {
@@ -157,11 +171,8 @@ describe('createSectionDetector', () => {
     expect(await detectSections(() => null)).toEqual([]);
   });
 
-  it('rejects a ring with neither spokes nor a face', async () => {
-    const drawRing = (x, y) => {
-      const part = drawWheel(WHEEL)(x, y);
-      return part === 'spokes' || part === 'face' ? 'opening' : part;
-    };
+  it('rejects a ring that no spokes join to its center', async () => {
+    const drawRing = drawWheel({ ...WHEEL, spokes: 'opening' });
 
     expect(await detectSections(drawRing)).toEqual([]);
   });

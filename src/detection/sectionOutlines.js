@@ -20,13 +20,14 @@ import { findLargestDisc } from './wheelLocator';
 // Areas and radii are fractions of those of the lip's outer ellipse.
 const MIN_SPOKES_AREA = 0.08;
 const MIN_BARREL_AREA = 0.1;
+const MIN_WHOLE_FACE_AREA = 0.25;
 const MIN_SHAPE_AREA = 0.004;
 const MIN_HOLE_AREA = 0.0006;
 const DEFAULT_OPENING_RADIUS = 0.9;
 const MAX_OPENING_RADIUS = 0.96;
 const MAX_BARREL_CONTACT_RADIUS = 1.1;
 
-const MIN_CONFIDENCE = { spokes: 0.7, lip: 0.5, face: 0.7, barrel: 0.8 };
+const MIN_CONFIDENCE = { spokes: 0.7, lip: 0.5, face: 0.75, barrel: 0.75 };
 const COARSE_STRIDE = 2;
 const SIMPLIFY_TOLERANCE_CELLS = 0.25;
 
@@ -91,9 +92,12 @@ const traceFace = (crop, opening) => {
     return null;
   }
   const polygon = face.ellipse ? toPolygon(face.ellipse) : face.points;
+  const { area, confidence } = measureMap(map);
   return {
-    confidence: measureMap(map).confidence,
+    confidence,
     outline: toPhotoPolygons([polygon], crop),
+    isWholeDisc:
+      area >= MIN_WHOLE_FACE_AREA * getEllipseArea(crop.disc.ellipse),
   };
 };
 
@@ -147,7 +151,7 @@ const traceBarrel = (overview, crop) => {
 
 /**
  * Returns the clearly visible sections of a located wheel, outlined in photo
- * pixels. Anything without a lip around spokes or a face is not a wheel.
+ * pixels. A wheel has a lip and a face that spokes join or that fills the lip.
  */
 export const outlineSections = ({ overview, crop }) => {
   const opening = findOpening(crop);
@@ -158,10 +162,16 @@ export const outlineSections = ({ overview, crop }) => {
     barrel: traceBarrel(overview, crop),
   };
   const isFound = section => isClearlyVisible(section, traces[section]);
-  if (!isFound('lip') || !(isFound('spokes') || isFound('face'))) {
+  if (!isFound('lip') || !isFound('face')) {
+    return [];
+  }
+  if (!isFound('spokes') && !traces.face.isWholeDisc) {
     return [];
   }
   return Object.keys(traces)
     .filter(isFound)
-    .map(section => ({ section, ...traces[section] }));
+    .map(section => {
+      const { confidence, outline } = traces[section];
+      return { section, confidence, outline };
+    });
 };

@@ -1,4 +1,5 @@
 import { fitEllipse, getEllipseArea, toPolygon } from './ellipse';
+import { averageWithMirror, mirrorInput } from './mirroring';
 import { CELL_COUNT, splitOutput } from './modelFormat';
 import { buildModelInput } from './modelInput';
 import { subsampleMap, traceShapes } from './probabilityMaps';
@@ -40,13 +41,24 @@ export const findLargestDisc = (getProbability, visibleBounds) => {
   return { points: shape.points, ellipse: isElliptical ? fit.ellipse : null };
 };
 
-const runPass = async (segmentationModel, photo, region) => {
-  const output = await segmentationModel.run(buildModelInput(photo, region));
-  // A runtime may reuse its output buffer for the next pass.
-  const maps = splitOutput(output.slice());
-  const visibleBounds = getVisibleBounds(photo, region);
+const analyzeOutput = (output, visibleBounds) => {
+  const maps = splitOutput(output);
   const disc = findLargestDisc(index => maps.disc[index], visibleBounds);
-  return { region, visibleBounds, maps, disc };
+  return { output, visibleBounds, maps, disc };
+};
+
+const runPass = async (segmentationModel, photo, region) => {
+  const input = buildModelInput(photo, region);
+  const output = await segmentationModel.run(input);
+  const visibleBounds = getVisibleBounds(photo, region);
+  return { region, input, ...analyzeOutput(output, visibleBounds) };
+};
+
+/** The model's errors differ on the mirror image, so averaging removes many. */
+const refineWithMirror = async (segmentationModel, pass) => {
+  const mirroredOutput = await segmentationModel.run(mirrorInput(pass.input));
+  const output = averageWithMirror(pass.output, mirroredOutput);
+  return { ...pass, ...analyzeOutput(output, pass.visibleBounds) };
 };
 
 const getNextRegion = ({ disc, region }) => {
@@ -70,6 +82,9 @@ export const locateWheel = async (segmentationModel, photo) => {
       break;
     }
     crop = await runPass(segmentationModel, photo, region);
+  }
+  if (crop.disc) {
+    crop = await refineWithMirror(segmentationModel, crop);
   }
   return crop.disc?.ellipse ? { overview, crop } : null;
 };
