@@ -43,7 +43,7 @@ class Convolution(nn.Module):
         kernel = self.weight.view(self.kernel_shape).permute(0, 3, 1, 2)
         features = functional.conv2d(features, kernel, None, self.stride, self.padding)
         normalized: Tensor = self.normalization(features)
-        return functional.relu(normalized, inplace=True) if self.has_relu else normalized
+        return normalized.relu_() if self.has_relu else normalized
 
 
 class EncoderLevel(nn.Module):
@@ -57,10 +57,10 @@ class EncoderLevel(nn.Module):
         )
 
     def forward(self, features: Tensor) -> Tensor:
-        features = self.downsample(features)
+        encoded: Tensor = self.downsample(features)
         for residual in self.residuals:
-            features = features + residual(features)
-        return features
+            encoded = torch.add(encoded, residual(encoded))
+        return encoded
 
 
 class DecoderLevel(nn.Module):

@@ -31,13 +31,12 @@ BACKGROUND_MATERIAL = Material(np.full(3, -1.0))
 
 
 def sample_gray(rng: Generator, minimum: float, maximum: float) -> Array:
-    tint: Array = rng.uniform(0.93, 1.07, 3)
-    return tint * sample_log_uniform(rng, minimum, maximum)
+    return rng.uniform(0.93, 1.07, 3) * sample_log_uniform(rng, minimum, maximum)
 
 
 def sample_saturated_color(rng: Generator) -> Array:
     color = colorsys.hsv_to_rgb(rng.random(), rng.uniform(0.4, 1.0), rng.uniform(0.3, 1.0))
-    return np.array(color) ** 2.2
+    return np.array([value**2.2 for value in color])
 
 
 def sample_black_coat(rng: Generator) -> Material:

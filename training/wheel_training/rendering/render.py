@@ -8,6 +8,7 @@ import numpy as np
 from numpy.random import Generator
 
 from wheel_training.arrays import Array
+from wheel_training.rendering.hard_negatives import sample_hard_negative_scene
 from wheel_training.rendering.mesh import Label, revolve_profile
 from wheel_training.rendering.rasterizer import NEAR_PLANE, GeometryBuffer, rasterize_objects
 from wheel_training.rendering.scene import Scene, sample_non_wheel_scene, sample_wheel_scene
@@ -15,6 +16,7 @@ from wheel_training.rendering.shading import shade_scene
 from wheel_training.rendering.textures import sample_background
 
 WHEEL_PROBABILITY = 0.87
+HARD_NEGATIVE_SEEDS = range(12_000, 13_000)
 LIP_CIRCLE = revolve_profile([(1, 0)], 90)[0]
 SECTION_LABELS = (Label.SPOKES, Label.LIP, Label.FACE, Label.BARREL)
 DISC_BIT = len(SECTION_LABELS)
@@ -78,13 +80,17 @@ def render_seed(
     create_background: Callable[[Generator, int], Array] = sample_background,
 ) -> Render:
     rng = np.random.default_rng(seed)
-    has_wheel = rng.random() < WHEEL_PROBABILITY
-    scene = (sample_wheel_scene if has_wheel else sample_non_wheel_scene)(rng, image_size)
+    if seed in HARD_NEGATIVE_SEEDS:
+        scene = sample_hard_negative_scene(rng, image_size)
+    elif rng.random() < WHEEL_PROBABILITY:
+        scene = sample_wheel_scene(rng, image_size)
+    else:
+        scene = sample_non_wheel_scene(rng, image_size)
     buffer = rasterize_objects(scene.get_visible_objects(), scene.camera)
     view = scene.camera.view
     return Render(
         image=shade_scene(rng, scene, buffer, create_background(rng, image_size)),
         label_bits=compute_label_bits(scene, buffer),
         subject_outline=scene.camera.project_points(LIP_CIRCLE @ view[:3, :3].T + view[:3, 3]),
-        has_wheel=has_wheel,
+        has_wheel=scene.objects[0].is_wheel,
     )
