@@ -108,6 +108,17 @@ describe('the price list in Settings', () => {
     expect(await screen.findByText('No set prices yet')).toBeOnTheScreen();
   });
 
+  it('shows a new item that the earlier search would hide', async () => {
+    const { user } = await openPriceList(seedCaliper);
+    await typeSearch(user, 'fence');
+
+    await pressButton(user, 'Add item');
+    await fillFields(user, { Description: 'Railing', Price: '18' });
+    await pressButton(user, 'Save item');
+
+    expect(await screen.findByText('Railing')).toBeOnTheScreen();
+  });
+
   it('filters items by a search', async () => {
     const { user } = await openPriceList(async services => {
       await seedCaliper(services);

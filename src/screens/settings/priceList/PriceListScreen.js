@@ -21,7 +21,12 @@ const PriceList = ({ items, currency }) => {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const openItem = itemId => navigation.navigate('PriceListItem', { itemId });
-  const handleAddItem = () => navigation.navigate('PriceListItem');
+
+  const handleAddItem = () => {
+    // The search could hide the new item.
+    setSearchText('');
+    navigation.navigate('PriceListItem');
+  };
 
   if (items.length === 0) {
     return (
