@@ -5,7 +5,7 @@ import EmptyState from '../../common/EmptyState';
 import Screen from '../../common/Screen';
 import ScreenHeader from '../../common/ScreenHeader';
 
-/** The screen for a customer that another phone deleted. */
+/** The screen for a customer who was deleted while it was open. */
 const CustomerNotFound = () => {
   const { t } = useTranslation('customers');
   const navigation = useNavigation();

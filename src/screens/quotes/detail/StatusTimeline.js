@@ -52,7 +52,7 @@ const StatusTimeline = ({ quote }) => {
   };
 
   return (
-    <Row gap={0} align="flex-start">
+    <Row gap={0} align="flex-start" style={styles.timeline}>
       {steps.map((step, index) => (
         <View
           key={step.label}
@@ -90,6 +90,8 @@ const StatusTimeline = ({ quote }) => {
 };
 
 const styles = StyleSheet.create({
+  // Extends into the card's padding, so that three dates with a year fit a small phone.
+  timeline: { marginHorizontal: -spacing.md },
   step: { flex: 1 },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },

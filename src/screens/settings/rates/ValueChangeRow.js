@@ -7,7 +7,12 @@ import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { colors, spacing } from '../../../theme';
 
 /** A labeled value, with `previousValue` struck through beside it when that differs. */
-const ValueChangeRow = ({ label, value, previousValue = value }) => {
+const ValueChangeRow = ({
+  label,
+  value,
+  previousValue = value,
+  maxLabelLineCount,
+}) => {
   const { t } = useTranslation('settings');
   const isNarrow = useIsNarrowLayout();
   const isChanged = previousValue !== value;
@@ -25,6 +30,7 @@ const ValueChangeRow = ({ label, value, previousValue = value }) => {
       <AppText
         variant={isNarrow ? 'secondary' : 'body'}
         color={colors.textSecondary}
+        numberOfLines={maxLabelLineCount}
         style={styles.label}
       >
         {label}
