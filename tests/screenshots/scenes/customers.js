@@ -25,6 +25,8 @@ const defineStorageFaultScene = (name, faultSettings) => ({
   },
 });
 
+const seedOneDraft = ({ services, seedQuote }) => seedQuote(services);
+
 const showArchived = page =>
   page.getByRole('radio', { name: 'Archived' }).click();
 
@@ -44,8 +46,12 @@ module.exports = [
     await page.getByRole('searchbox').fill('zeppelin');
     await waitForText(page, 'No matching customers');
   }),
+  defineScene('archived-match', async page => {
+    await page.getByRole('searchbox').fill('old town');
+    await waitForText(page, 'Found under Archived');
+  }),
   defineScene('none-archived', showArchived, {
-    seed: ({ services, seedQuote }) => seedQuote(services),
+    seed: seedOneDraft,
   }),
   defineScene('offline', page => waitForText(page, 'Westgate Motors'), {
     settings: { isOnline: false },
@@ -65,6 +71,34 @@ module.exports = [
   }),
   defineScene('delete', page => requestDelete(page, /^Apex/)),
   defineScene('delete-blocked', page => requestDelete(page, /^Harbor/)),
+  // Deletes the customer from a second detail screen, above the captured one.
+  defineScene(
+    'deleted',
+    async page => {
+      const buttonNames = [
+        /1 quote/,
+        /Q-0001/,
+        /^View customer/,
+        /Q-0001/,
+        'Delete',
+        'Delete draft',
+      ];
+      for (const name of buttonNames) {
+        await clickButton(page, name);
+      }
+      await waitForText(page, /^Quotes you make/);
+      for (const name of [
+        'More actions',
+        'Delete customer',
+        'Delete',
+        'Go back',
+      ]) {
+        await clickButton(page, name);
+      }
+      await waitForText(page, 'This customer was deleted');
+    },
+    { seed: seedOneDraft },
+  ),
 
   defineScene('form', async page => {
     await clickButton(page, /^Harbor/);

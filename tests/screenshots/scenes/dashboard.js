@@ -1,4 +1,5 @@
 const {
+  LOCAL_SHOPS,
   seedLongContent,
   seedTwoCurrencies,
   seedTwoToneQuote,
@@ -59,6 +60,12 @@ module.exports = [
     seed: seedLongContent,
     run: waitForText('Value accepted'),
   },
+  ...Object.entries(LOCAL_SHOPS).map(([suffix, options]) => ({
+    name: `dashboard-${suffix}`,
+    ...options,
+    run: ({ page }) => selectNinetyDays(page),
+    scrollTo: page => page.getByRole('heading', { name: 'Quoted each week' }),
+  })),
   {
     name: 'dashboard-error',
     seed: seedTwoToneQuote,

@@ -1,5 +1,6 @@
 const { swipeLeft } = require('../../support/browser/swipe');
 const {
+  LOCAL_SHOPS,
   seedDuplicateNumber,
   seedLongContent,
   seedTwoToneQuote,
@@ -189,6 +190,27 @@ module.exports = [
     'Delete',
     'Delete draft Q-0001?',
   ),
+  buildQuoteScene(
+    'quote-detail-deleted',
+    { status: 'draft' },
+    {
+      // Deletes the draft from a second detail screen, above the captured one.
+      run: async ({ page }) => {
+        await openDetail({ page });
+        await getButton(page, /^View customer/).click();
+        await getButton(page, /Q-0001/).click();
+        await getButton(page, 'Delete').click();
+        await getButton(page, 'Delete draft').click();
+        await page.getByText(/^Quotes you make/).waitFor();
+        await getButton(page, 'Back').click();
+        await page.getByText('This quote was deleted').waitFor();
+      },
+    },
+  ),
+  ...Object.entries(LOCAL_SHOPS).flatMap(([suffix, options]) => [
+    { name: `quotes-${suffix}`, ...options, run: openList },
+    { name: `quote-detail-${suffix}`, ...options, run: openDetail },
+  ]),
   { name: 'quote-detail-long-content', seed: seedLongContent, run: openDetail },
   {
     name: 'quote-detail-long-totals',

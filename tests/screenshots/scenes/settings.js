@@ -5,6 +5,7 @@ const {
   openTab,
   waitForText,
 } = require('../../support/browser/settingsDriver');
+const { LOCAL_SHOPS } = require('../seeds/quoteHistory');
 const { seedEstablishedShop, seedLongShopName } = require('../seeds/shop');
 
 const defineSetupScene = (name, run, options) => ({
@@ -121,6 +122,7 @@ module.exports = [
     await clickButton(page, 'Save');
     await waitForText(page, 'Check your rates in EUR');
   }),
+  defineRowScene('rates-german', 'Rates', null, LOCAL_SHOPS.german),
   defineRowScene('rates-history', 'Rates', page =>
     clickButton(page, 'Rate history'),
   ),

@@ -82,6 +82,53 @@ const seedTwoCurrencies = async ({ services, seedQuote }) => {
   await seedQuote(services, { status: 'sent' });
 };
 
+/** Three months of quotes in `currency` for the customer `name`. */
+const seedLocalHistory = async (
+  { services, adapters, seedQuote, buildFixedLine },
+  { currency, name, description, unitPriceCents },
+) => {
+  await services.shopService.saveShop({ currency, taxRatePct: 7.5 });
+  const customer = await services.customerService.saveCustomer({ name });
+  const history = [
+    ['2026-10-28', 'accepted', 3],
+    ['2026-12-28', 'sent', 8],
+    ['2027-01-12', 'accepted', 12],
+    ['2027-01-21', 'sent', 5],
+  ];
+  for (const [date, status, qty] of history) {
+    adapters.clock.set(`${date}T13:42:00-08:00`);
+    await seedQuote(services, {
+      customerId: customer.id,
+      status,
+      lineItems: [buildFixedLine({ description, qty, unitPriceCents })],
+    });
+  }
+};
+
+/** Scene options for a shop on a phone in another locale, by scene name suffix. */
+const LOCAL_SHOPS = {
+  german: {
+    settings: { locale: 'de-DE' },
+    seed: seedLocalHistory,
+    seedArgument: {
+      currency: 'EUR',
+      name: 'Kraftfahrzeuginstandsetzungsgesellschaft Müller',
+      description: 'Motorradrahmen',
+      unitPriceCents: 1248050,
+    },
+  },
+  japanese: {
+    settings: { locale: 'ja-JP' },
+    seed: seedLocalHistory,
+    seedArgument: {
+      currency: 'JPY',
+      name: '株式会社山田自動車整備工場',
+      description: 'バイクフレーム',
+      unitPriceCents: 98500000,
+    },
+  },
+};
+
 const seedDuplicateNumber = async ({ services, adapters, seedQuote }) => {
   await seedQuote(services, { status: 'sent' });
   adapters.clock.set('2026-11-20T10:42:00-08:00');
@@ -95,6 +142,7 @@ const seedDuplicateNumber = async ({ services, adapters, seedQuote }) => {
 };
 
 module.exports = {
+  LOCAL_SHOPS,
   seedDuplicateNumber,
   seedLongContent,
   seedTwoCurrencies,
