@@ -25,8 +25,10 @@ const LIP_COLOR = /^Lip color/;
 const searchColors = (page, text) =>
   page.getByRole('searchbox', { name: 'Search colors' }).fill(text);
 
-const typeInvalidPart = page =>
-  fillFields(page, { Quantity: '2.5', Length: '22abc' });
+const typeInvalidPart = async page => {
+  await fillFields(page, { Quantity: '2.5', Length: '22abc' });
+  await page.getByText('Enter a length like').waitFor();
+};
 
 module.exports = [
   buildScene('wheel', [WHEELS]),

@@ -13,7 +13,7 @@ export default {
   too_many_decimals_other: 'Use {{count}} decimals at most.',
   amount_too_large: 'The largest amount is 99,999,999.99.',
   out_of_range: 'Enter from {{min}} to {{max}}.',
-  invalid_length: 'Enter a length like 12.5, 12 1/2, 4\' 6" or 254 mm.',
+  invalid_length: 'Enter a length like 12.5, 12-1/2, 4\' 6" or 254 mm.',
   invalid_email: 'Enter an email like name@example.com.',
   invalid_phone: 'Enter one phone number, with 5 to 17 digits.',
 
