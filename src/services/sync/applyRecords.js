@@ -12,7 +12,10 @@ import {
   listIncomingKinds,
   listIncomingRecords,
 } from '../../database/repositories/incomingRecordRepository';
-import { markPhotosAtRisk } from '../../database/repositories/photoRiskRepository';
+import {
+  markChangedQuotePhotosAtRisk,
+  markPhotosAtRisk,
+} from '../../database/repositories/photoRiskRepository';
 import {
   findQuote,
   listQuotesWithRepeatedNumbers,
@@ -51,6 +54,8 @@ const resolveRecord = async (
       changeHistory: localChange.changeHistory,
     };
   }
+  // Both phones may have dropped a photo that an unpushed quote still uses.
+  await markChangedQuotePhotosAtRisk(sql);
   const value = await type.mergeValues(sql, {
     local,
     remote: data.value,

@@ -6,6 +6,7 @@ import {
   openSecondDevice,
   syncDevices,
 } from '../../../tests/support/syncDevices';
+import { writeTestImage } from '../../../tests/support/testImages';
 
 let first;
 let second;
@@ -36,6 +37,13 @@ const duplicateAndDeleteQuote = async () => {
   await second.services.quoteService.duplicateQuote(quote.id);
   await first.services.quoteService.deleteDraft(quote.id);
 };
+
+const replaceLogo = async ({ services, adapters }) =>
+  services.shopService.saveShop({
+    logo: await services.photoService.importLogo(
+      await writeTestImage(adapters.files),
+    ),
+  });
 
 const reconnectDevice = async device => {
   device.adapters.connection.clearFaults();
@@ -75,6 +83,21 @@ it('uploads a downloaded photo again after the other phone deleted it', async ()
   await reconnectDevice(second);
 
   expect(listServerPhotoIds(first)).toEqual([photo.id]);
+});
+
+it('keeps the logo of a quote sent offline after both phones replaced it', async () => {
+  const { logo } = await replaceLogo(first);
+  await syncPhotoQuote();
+  await second.services.photoService.getFileUri(logo);
+  second.adapters.network.setOnline(false);
+  await second.services.quoteStatusService.markSent(quote.id);
+  await replaceLogo(second);
+  await replaceLogo(first);
+  await reconnectDevice(first);
+
+  await reconnectDevice(second);
+
+  expect(listServerPhotoIds(first)).toContain(logo.id);
 });
 
 it('delays a repeated upload until the change that keeps the photo is pushed', async () => {

@@ -74,10 +74,11 @@ const runStep = async step => {
 };
 
 const reconnectDevices = async devices => {
+  devices.forEach(({ adapters }) => adapters.connection.clearFaults());
+  await flushBackgroundWork();
   // This ends every photo's retry delay.
   advanceClocks(devices, HOUR_MS);
   for (const { adapters, services } of devices) {
-    adapters.connection.clearFaults();
     adapters.network.setOnline(true);
     await services.syncService.setBackupEnabled(true);
     await services.syncService.syncNow();
