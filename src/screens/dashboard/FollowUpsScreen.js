@@ -7,6 +7,7 @@ import EmptyState from '../../common/EmptyState';
 import PagedList from '../../common/PagedList';
 import Screen from '../../common/Screen';
 import ScreenHeader from '../../common/ScreenHeader';
+import OfflineNotice from '../../components/OfflineNotice';
 import QuoteCard from '../../components/QuoteCard';
 import { FOLLOW_UP_DAY_COUNT } from '../../domain/dashboard';
 import { useFollowUps } from '../../hooks/useDashboard';
@@ -34,11 +35,14 @@ const FollowUpsScreen = ({ navigation }) => {
         renderItem={renderQuote}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
         ListHeaderComponent={
-          followUpsQuery.data?.length > 0 ? (
-            <AppText variant="secondary" style={styles.explanation}>
-              {t('follow_up_explanation', { count: FOLLOW_UP_DAY_COUNT })}
-            </AppText>
-          ) : null
+          <>
+            <OfflineNotice style={styles.card} />
+            {followUpsQuery.data?.length > 0 && (
+              <AppText variant="secondary" style={styles.explanation}>
+                {t('follow_up_explanation', { count: FOLLOW_UP_DAY_COUNT })}
+              </AppText>
+            )}
+          </>
         }
         ListEmptyComponent={
           <EmptyState

@@ -90,6 +90,12 @@ module.exports = [
   },
   { name: 'follow-ups', start: 'demo', run: openFollowUps },
   {
+    name: 'follow-ups-offline',
+    start: 'demo',
+    settings: { isOnline: false },
+    run: openFollowUps,
+  },
+  {
     name: 'follow-ups-empty',
     seed: seedTwoToneQuote,
     seedArgument: { status: 'sent', date: '2027-01-10' },
