@@ -72,7 +72,7 @@ export default {
   restore_done: 'Customer restored',
   delete: 'Delete customer',
   delete_title: 'Delete {{name}}?',
-  delete_message: 'Their details and notes go too. This can’t be undone.',
+  delete_message: 'They leave your customer list. This can’t be undone.',
   delete_confirm: 'Delete',
   delete_done: 'Customer deleted',
   delete_blocked_title: 'This customer can’t be deleted',
