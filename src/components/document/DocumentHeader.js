@@ -8,9 +8,16 @@ import DocumentImage from './DocumentImage';
 import DocumentText from './DocumentText';
 
 const LOGO_BOUNDS = { width: 60, height: 44 };
-// A logo wider than this takes a row of its own above the shop's name.
+// A logo wider than this goes above the shop's name.
 const WIDE_LOGO_ASPECT_RATIO = 1.8;
 const WIDE_LOGO_BOUNDS = { width: 170, height: 44 };
+// Longer words would break between the logo and the number on a 320-point phone.
+const LONG_NAME_WORD_PATTERN = /\S{16}/;
+const LONG_DETAIL_WORD_PATTERN = /\S{24}/;
+
+const hasLongWord = ({ name, details }) =>
+  LONG_NAME_WORD_PATTERN.test(name) ||
+  details.some(text => LONG_DETAIL_WORD_PATTERN.test(text));
 
 const DetailLines = ({ details = [] }) =>
   details.map((text, index) => <DocumentText key={index}>{text}</DocumentText>);
@@ -36,16 +43,19 @@ const DocumentHeader = ({ document, logoUri, onImageLoadingChange }) => {
       onLoadingChange={onImageLoadingChange}
     />
   ) : null;
+  const isLogoAbove = Boolean(logoUri) && (isLogoWide || hasLongWord(shop));
+  const shopText = (
+    <>
+      <DocumentText variant="heading">{shop.name}</DocumentText>
+      <DetailLines details={shop.details} />
+    </>
+  );
 
   return (
     <View style={styles.header}>
-      {isLogoWide && logoImage}
       <Row align="flex-start" gap={10}>
-        {!isLogoWide && logoImage}
-        <View style={styles.shop}>
-          <DocumentText variant="heading">{shop.name}</DocumentText>
-          <DetailLines details={shop.details} />
-        </View>
+        {logoImage}
+        <View style={styles.shop}>{!isLogoAbove && shopText}</View>
         <View style={styles.number}>
           <DocumentText variant="label">{heading.label}</DocumentText>
           <DocumentText variant="heading" style={{ color: accentColor }}>
@@ -53,6 +63,7 @@ const DocumentHeader = ({ document, logoUri, onImageLoadingChange }) => {
           </DocumentText>
         </View>
       </Row>
+      {isLogoAbove && <View>{shopText}</View>}
       <Row wrap align="flex-start" style={styles.facts}>
         <Fact {...customer} style={styles.customer} />
         <Row align="flex-start" gap={spacing.lg}>
