@@ -1,3 +1,5 @@
+const fs = require('node:fs/promises');
+
 const {
   openFirstPreview,
   seedDocument,
@@ -22,7 +24,9 @@ const shareSeededDocument = async (
 ) => {
   await phone.open({ seed: seedDocument, seedArgument, settings });
   await openFirstPreview(page);
-  return shareDocument({ page, phone }, format);
+  const file = await shareDocument({ page, phone }, format);
+  await fs.writeFile(test.info().outputPath(file.fileName), file.bytes);
+  return file;
 };
 
 test('a one-line quote prints on one page', async ({ page, phone }) => {
