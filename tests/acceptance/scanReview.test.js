@@ -32,6 +32,16 @@ const readSections = async () => (await readLineItems(app))[0].sections;
 const buildFixedLines = length =>
   Array.from({ length }, () => buildFixedLine());
 
+const setLinesOnSecondPhone = lineItems =>
+  act(async () => {
+    const secondPhone = await openSecondDevice(app);
+    await secondPhone.services.quoteService.updateDraft(
+      app.seeded.id,
+      quote => ({ ...quote, lineItems }),
+    );
+    await syncDevices(secondPhone);
+  });
+
 it('check 5: marks the confirmed sections of a new wheel line as detected', async () => {
   app = await renderNewQuote();
   await press(app.user, 'Add wheels');
@@ -48,10 +58,13 @@ it('check 5: marks the confirmed sections of a new wheel line as detected', asyn
 });
 
 describe('a scan from the quote editor', () => {
-  const tapPhoto = async location => {
+  const layOutPhoto = () =>
     fireEvent(screen.getByLabelText('Your photo of the wheel'), 'layout', {
       nativeEvent: { layout: PHOTO_VIEWPORT },
     });
+
+  const tapPhoto = async location => {
+    layOutPhoto();
     const photo = await screen.findByTestId('scan-photo');
     fireEvent(photo, 'pressIn', { nativeEvent: location });
     fireEvent.press(photo);
@@ -104,6 +117,13 @@ describe('a scan from the quote editor', () => {
 
     await tapPhoto(LIP_LOCATION);
     expect(getSection('Lip')).toBeChecked();
+  });
+
+  it('requests the full resolution of the photo, for the zoom', async () => {
+    layOutPhoto();
+
+    const image = await screen.findByTestId('scan-image');
+    expect(image).toHaveProp('resizeMethod', 'scale');
   });
 
   it('ignores a tap outside the outlines', async () => {
@@ -217,14 +237,7 @@ describe('the limits of a quote', () => {
     app = await renderDraft();
     await scanGalleryPhoto(app.user);
     const lineItems = buildFixedLines(MAX_LINE_COUNT);
-    await act(async () => {
-      const secondPhone = await openSecondDevice(app);
-      await secondPhone.services.quoteService.updateDraft(
-        app.seeded.id,
-        quote => ({ ...quote, lineItems }),
-      );
-      await syncDevices(secondPhone);
-    });
+    await setLinesOnSecondPhone(lineItems);
     await screen.findByLabelText('Total: $4,500.00', {
       includeHiddenElements: true,
     });

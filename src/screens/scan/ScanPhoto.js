@@ -63,7 +63,15 @@ const OutlinedPhoto = ({ photo, viewport, choices, isScanning, onToggle }) => {
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[styles.content, { transform }]}>
-        {uri && <Image source={{ uri }} style={[styles.image, frame]} />}
+        {uri && (
+          // By default Android decodes a file once, at the size before the zoom.
+          <Image
+            testID="scan-image"
+            source={{ uri }}
+            resizeMethod="scale"
+            style={[styles.image, frame]}
+          />
+        )}
         <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
           <SectionOutlines layers={layers} viewport={viewport} />
         </Animated.View>
