@@ -206,6 +206,19 @@ describe('a rescan of a wheel with colors', () => {
     ]);
   });
 
+  it('does not restore a line that another phone removes during the confirmation', async () => {
+    const lineItems = buildFixedLines(1);
+    await press(app.user, 'One color all over');
+    await setLinesOnSecondPhone(lineItems);
+    await screen.findAllByText('Back to the quote', {
+      includeHiddenElements: true,
+    });
+
+    await closeSheetWith(app.user, 'Remove colors');
+
+    expect(await readLineItems(app)).toMatchObject(lineItems);
+  });
+
   it('changes nothing when One color all over is canceled', async () => {
     await press(app.user, 'One color all over');
 

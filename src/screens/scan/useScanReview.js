@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -56,21 +57,28 @@ export const useScanReview = ({ line, photo, onSaved }) => {
       section: getSectionName(section).toLowerCase(),
     });
 
-  const confirmOneColor = async () => {
-    const coloredChoices = choices.filter(({ color }) => color);
-    const isConfirmed =
-      coloredChoices.length === 0 ||
-      (await dialog.confirm({
+  const removalConfirmation = useMutation({
+    mutationFn: coloredChoices =>
+      dialog.confirm({
         title: t('one_color_title'),
         message: t('one_color_message', {
           colors: coloredChoices.map(formatSectionColor).join(', '),
         }),
         confirmLabel: t('one_color_confirm'),
         destructive: true,
-      }));
-    if (isConfirmed) {
+      }),
+  });
+
+  const confirmOneColor = () => {
+    const coloredChoices = choices.filter(({ color }) => color);
+    if (coloredChoices.length === 0) {
       saveScan([]);
+      return;
     }
+    // If another phone removes the line meanwhile, this hook unmounts and `onSuccess` does not run.
+    removalConfirmation.mutate(coloredChoices, {
+      onSuccess: isConfirmed => isConfirmed && saveScan([]),
+    });
   };
 
   return {
