@@ -167,6 +167,17 @@ describe('createSectionDetector', () => {
     expect(Math.max(...points.map(point => point.x))).toBe(1);
   });
 
+  it('falls back to the whole-photo pass when a crop loses the wheel', async () => {
+    const run = jest
+      .fn()
+      .mockImplementationOnce(createColorModel().run)
+      .mockResolvedValue(new Float32Array(OUTPUT_CHANNELS.length * CELL_COUNT));
+
+    const sections = await detectSections(drawWheel(WHEEL), { run });
+
+    expect(listNames(sections)).toEqual(['spokes', 'lip', 'face']);
+  });
+
   it('finds nothing in an empty photo', async () => {
     expect(await detectSections(() => null)).toEqual([]);
   });

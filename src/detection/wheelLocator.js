@@ -66,25 +66,32 @@ const getNextRegion = ({ disc, region }) => {
   return getCropRegion(points.map(point => toPhotoPoint(point, region)));
 };
 
-/**
- * Runs the model on the whole photo, then on crops around the largest wheel
- * until the crop settles. Returns the first and last pass, or null if there is
- * no elliptical wheel.
- */
-export const locateWheel = async (segmentationModel, photo) => {
-  const overviewRegion = getOverviewRegion(photo);
-  const overview = await runPass(segmentationModel, photo, overviewRegion);
-  let crop = overview;
-  for (let count = 0; count < MAX_CROP_COUNT && crop.disc; count++) {
-    const region = getNextRegion(crop);
-    const overlap = computeIntersectionOverUnion(region, crop.region);
+/** Runs the model on the whole photo, then on crops until the crop settles. */
+const runPasses = async (segmentationModel, photo) => {
+  let pass = await runPass(segmentationModel, photo, getOverviewRegion(photo));
+  const passes = [pass];
+  while (pass.disc && passes.length <= MAX_CROP_COUNT) {
+    const region = getNextRegion(pass);
+    const overlap = computeIntersectionOverUnion(region, pass.region);
     if (overlap >= SETTLED_CROP_OVERLAP) {
       break;
     }
-    crop = await runPass(segmentationModel, photo, region);
+    pass = await runPass(segmentationModel, photo, region);
+    passes.push(pass);
   }
-  if (crop.disc) {
-    crop = await refineWithMirror(segmentationModel, crop);
+  return passes;
+};
+
+/**
+ * Returns the whole-photo pass as `overview` and the last pass that found an
+ * elliptical disc as `crop`, or null if none found one.
+ */
+export const locateWheel = async (segmentationModel, photo) => {
+  const passes = await runPasses(segmentationModel, photo);
+  const crop = passes.filter(pass => pass.disc?.ellipse).pop();
+  if (!crop) {
+    return null;
   }
-  return crop.disc?.ellipse ? { overview, crop } : null;
+  const refined = await refineWithMirror(segmentationModel, crop);
+  return { overview: passes[0], crop: refined.disc?.ellipse ? refined : crop };
 };
