@@ -26,6 +26,22 @@ STAGES = (
         step_count=800,
         learning_rates=(3e-3, 3e-3),
     ),
+    Stage(
+        seed=3,
+        scene_seeds=range(12_000),
+        image_size=160,
+        batch_size=16,
+        step_count=600,
+        learning_rates=(3e-3, 1.4e-3),
+    ),
+    Stage(
+        seed=4,
+        scene_seeds=range(13_000),
+        image_size=192,
+        batch_size=16,
+        step_count=3000,
+        learning_rates=(2.4e-3, 0),
+    ),
 )
 
 

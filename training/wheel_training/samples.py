@@ -29,16 +29,16 @@ class Photo:
 
 
 SAMPLES = (
-    Photo("gold-wheel", 900_001, 800, 600),
-    Photo("machined-wheel", 900_036, 640, 800),
-    Photo("mounted-wheel", 900_037, 840, 560),
+    Photo("gold-wheel", 900_145, 800, 600),
+    Photo("machined-wheel", 900_037, 640, 800),
+    Photo("mounted-wheel", 900_047, 840, 720),
     Photo("spring", 900_035, 800, 800),
 )
 FIXTURES = (
-    Photo("bare-wheel", 900_001, 360, 270),
-    Photo("wheel-among-others", 900_036, 288, 360),
-    Photo("wheel-on-car", 900_037, 360, 240),
-    Photo("bowls", 900_038, 320, 320),
+    Photo("bare-wheel", 900_117, 480, 360),
+    Photo("wheel-among-others", 900_137, 288, 360),
+    Photo("wheel-on-car", 900_022, 360, 240),
+    Photo("clock", 900_133, 320, 320),
     Photo("spring", 900_035, 320, 240),
 )
 
