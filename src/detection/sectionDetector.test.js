@@ -169,9 +169,11 @@ describe('createSectionDetector', () => {
 
   it('falls back to the whole-photo pass when a crop loses the wheel', async () => {
     const run = jest
-      .fn()
+      .fn(createColorModel().run)
       .mockImplementationOnce(createColorModel().run)
-      .mockResolvedValue(new Float32Array(OUTPUT_CHANNELS.length * CELL_COUNT));
+      .mockResolvedValueOnce(
+        new Float32Array(OUTPUT_CHANNELS.length * CELL_COUNT),
+      );
 
     const sections = await detectSections(drawWheel(WHEEL), { run });
 
