@@ -121,6 +121,12 @@ module.exports = {
           'error',
           { selector: MISSING_SYNTAX.join(', '), message: HERMES_MESSAGE },
           { selector: BROWSER_SYNTAX.join(', '), message: BROWSER_MESSAGE },
+          {
+            selector:
+              ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+            message:
+              'React Native rejects a string outside <Text>, even a space. Take text from i18n.',
+          },
         ],
       },
     },

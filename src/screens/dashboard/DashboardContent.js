@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../../common/Card';
@@ -14,6 +15,8 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const { formatWholeAmount } = useFormatters();
+  // The chart is slow to load and draw, so the figures and buttons paint before it.
+  const hasPainted = useDeferredValue(true, false);
 
   if (!dashboard.hasAnyQuote) {
     return (
@@ -32,7 +35,6 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
   if (isPeriodEmpty) {
     return (
       <>
-        {' '}
         <Card>
           <EmptyState
             compact
@@ -66,8 +68,12 @@ const DashboardContent = ({ dashboard, period, onNewQuote }) => {
           })}
         />
       ))}
-      <WeeklyChartCard dashboard={dashboard} />
-      <FollowUpSection followUps={dashboard.followUps} />
+      {hasPainted && (
+        <>
+          <WeeklyChartCard dashboard={dashboard} />
+          <FollowUpSection followUps={dashboard.followUps} />
+        </>
+      )}
     </>
   );
 };
