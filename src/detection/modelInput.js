@@ -24,6 +24,9 @@ const planAxis = ({ start, extent, pixelCount, byteStride }) => {
 
 /** Resamples `region` of `photo` to interleaved RGB in 0..1, four samples a cell. */
 export const buildModelInput = (photo, region) => {
+  if (photo.pixelFormat.length !== BYTES_PER_PIXEL) {
+    throw new Error(`Unsupported pixelFormat "${photo.pixelFormat}"`);
+  }
   const [red, green, blue] = ['R', 'G', 'B'].map(channel =>
     photo.data.subarray(photo.pixelFormat.indexOf(channel)),
   );

@@ -33,6 +33,20 @@ describe('buildModelInput', () => {
     expect(lastCell).toEqual([1, expect.closeTo(0.2), 0]);
   });
 
+  it('rejects a pixel format without four channels', () => {
+    const getPixel = () => [0, 0, 0];
+    const photo = buildPhoto({
+      width: 4,
+      height: 4,
+      pixelFormat: 'RGB',
+      getPixel,
+    });
+
+    expect(() => buildModelInput(photo, getOverviewRegion(photo))).toThrow(
+      'pixelFormat "RGB"',
+    );
+  });
+
   it('pads the part of the region that lies outside the photo', () => {
     const getPixel = () => [0, 0, 0, 255];
     const photo = buildPhoto({ width: 8, height: 4, getPixel });

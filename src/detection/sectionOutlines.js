@@ -27,7 +27,8 @@ const DEFAULT_OPENING_RADIUS = 0.9;
 const MAX_OPENING_RADIUS = 0.96;
 const MAX_BARREL_CONTACT_RADIUS = 1.1;
 
-const MIN_CONFIDENCE = { spokes: 0.7, lip: 0.5, face: 0.75, barrel: 0.75 };
+// The model also infers a barrel in dark openings, and a reported section adds to the price.
+const MIN_CONFIDENCE = { spokes: 0.7, lip: 0.5, face: 0.75, barrel: 0.8 };
 const COARSE_STRIDE = 2;
 const SIMPLIFY_TOLERANCE_CELLS = 0.25;
 
