@@ -21,10 +21,12 @@ export const getLineItemName = (lineItem, locale) => {
 
 /** `4`, `24.5 ft` or `2 hours`. */
 export const formatQuantity = ({ qty, unit = 'each' }, locale) =>
-  t(`rules:quantity_${unit}`, {
-    count: qty,
-    quantity: formatDecimal(qty, locale),
-  });
+  unit === 'each'
+    ? formatDecimal(qty, locale)
+    : t(`rules:quantity_${unit}`, {
+        count: qty,
+        quantity: formatDecimal(qty, locale),
+      });
 
 /** `4 × 18" wheels`, `Railing, 24.5 ft` or, for a single piece, `Valve cover`. */
 export const getLineItemTitle = (lineItem, locale) => {

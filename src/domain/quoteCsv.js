@@ -5,18 +5,22 @@ import { formatDecimal } from './decimal';
 import { summarizeLineItems } from './lineItemText';
 import { formatAmountInput } from './money';
 import { formatQuoteNumber } from './quoteNumber';
+import { QUOTE_STATUSES } from './quoteStatus';
 
 // Without the byte order mark, Excel reads UTF-8 as a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
 const ROW_SEPARATOR = '\r\n';
 // Text that a spreadsheet would evaluate. A negative amount is a number and stays one.
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;
+const STATUS_LABELS = Object.fromEntries(
+  QUOTE_STATUSES.map(status => [status, t(`quotes:status_${status}`)]),
+);
 
 const buildRow = (quote, locale) => {
   const formatCents = cents => formatAmountInput(cents, quote.currency, locale);
   return {
     number: formatQuoteNumber(quote.number),
-    status: t(`document:csv_status_${quote.status}`),
+    status: STATUS_LABELS[quote.status],
     customer: quote.customerName,
     items: summarizeLineItems(quote, locale),
     created: quote.createdOn,

@@ -49,9 +49,6 @@ export default {
   csv_adjustment: 'Adjustment',
   csv_tax: 'Tax',
   csv_total: 'Total',
-  csv_status_draft: 'Draft',
-  csv_status_sent: 'Sent',
-  csv_status_accepted: 'Accepted',
 
   branding_title: 'Branding',
   branding_subtitle: 'How your quotes look',

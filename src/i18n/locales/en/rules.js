@@ -45,7 +45,6 @@ export default {
   wheel_name_other: '{{diameter}}" wheels',
   unnamed_part: 'Part',
   unnamed_fixed: 'Item',
-  quantity_each: '{{quantity}}',
   quantity_ft: '{{quantity}} ft',
   quantity_m: '{{quantity}} m',
   quantity_hour_one: '{{quantity}} hour',
