@@ -15,6 +15,7 @@ import {
   createQuoteTombstone,
   getQuoteContent,
 } from '../domain/quote';
+import { applyCurrentRates } from '../domain/quoteEdits';
 import { assertStatus } from '../domain/quoteStatus';
 import {
   assertQuoteExists,
@@ -29,17 +30,17 @@ const PAGE_SIZE = 30;
 export const createQuoteService = ({ database, adapters }) => {
   const { clock } = adapters;
 
-  const buildUnsavedDraft = async (sql, id) =>
-    createDraftQuote({
-      id,
-      shop: await findShop(sql),
-      rateSet: await findCurrentRateSet(sql),
-      now: clock.now(),
-      today: getToday(clock),
-    });
+  const readDraftInputs = async (sql, id) => ({
+    id,
+    shop: await findShop(sql),
+    rateSet: await findCurrentRateSet(sql),
+    now: clock.now(),
+    today: getToday(clock),
+  });
 
   const findOrBuildQuote = async (sql, id) =>
-    (await findQuote(sql, id)) ?? buildUnsavedDraft(sql, id);
+    (await findQuote(sql, id)) ??
+    createDraftQuote(await readDraftInputs(sql, id));
 
   /**
    * Applies `update`, a pure function of the quote, to the content of a draft. The first change
@@ -70,15 +71,12 @@ export const createQuoteService = ({ database, adapters }) => {
   const duplicateQuote = id =>
     database.write(async sql => {
       const original = await priceQuote(sql, await requireQuote(sql, id));
-      const draft = await buildUnsavedDraft(sql, createUuid());
+      const draftInputs = await readDraftInputs(sql, createUuid());
       const customer = await findCustomer(sql, original.quote.customerId);
       const { quote, totals } = await writeQuote(sql, {
-        ...draft,
-        ...getQuoteContent(original.quote),
+        ...createDraftQuote(draftInputs),
+        ...applyCurrentRates(getQuoteContent(original.quote), draftInputs),
         taxExempt: original.quote.taxExempt || Boolean(customer?.taxExempt),
-        rateSetId: draft.rateSetId,
-        taxRatePct: draft.taxRatePct,
-        currency: draft.currency,
         number: await getNextQuoteNumber(sql),
       });
       const originalTotalCents = original.totals.totalCents;
